@@ -1,0 +1,105 @@
+const expo = require('eslint-config-expo/flat')
+const { defineConfig } = require('eslint/config')
+const globals = require('globals')
+
+// Top to bottom. A floor imports only from the floors below it.
+const FLOORS = [
+  'app',
+  'src/screens',
+  'src/components',
+  'src/hooks',
+  'src/state',
+  'src/platform',
+  'src/lib',
+]
+const TESTS = ['**/*.test.{ts,tsx}', '**/__mocks__/**', 'tools/testing/**']
+
+const NETWORK_MESSAGE = 'Only the chain clients may reach the network.'
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource']
+const NETWORK_MODULES = {
+  group: ['axios', 'react-native-tcp-socket', 'expo/fetch', 'node:*'],
+  message: NETWORK_MESSAGE,
+}
+const NETWORK_DOORS = ['src/lib/chain/esplora/**', 'src/platform/socket.ts']
+const FRAMEWORKS = {
+  regex: '^(react|expo|@expo|@react-native|zustand|nativewind)',
+  message: 'src/lib is plain TypeScript.',
+}
+const restrictImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns }],
+})
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      // tsc checks these, and they would parse every dependency.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'e2e/**'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'no-console': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: FLOORS.map((floor, level) => ({
+            target: floor,
+            from: ['tools', 'bench', 'e2e', ...FLOORS.slice(0, level)],
+            message: 'A floor imports only from the floors below it.',
+          })),
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map(name => ({ name, message: NETWORK_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['globalThis', 'window', 'self'].flatMap(object =>
+          NETWORK_GLOBALS.map(property => ({ object, property })),
+        ),
+        { property: 'sendBeacon', message: NETWORK_MESSAGE },
+        { property: 'downloadFileAsync', message: NETWORK_MESSAGE },
+        {
+          object: 'Math',
+          property: 'random',
+          message: 'Randomness comes only from getRandomValues.',
+        },
+      ],
+      ...restrictImports(NETWORK_MODULES),
+    },
+  },
+  {
+    files: ['src/lib/**'],
+    ignores: TESTS,
+    rules: restrictImports(NETWORK_MODULES, FRAMEWORKS),
+  },
+  { files: NETWORK_DOORS, rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: ['src/lib/chain/esplora/**'],
+    ignores: TESTS,
+    rules: restrictImports(FRAMEWORKS),
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+])

@@ -1,0 +1,2 @@
+import './src/platform/polyfills'
+import 'expo-router/entry'

@@ -1,0 +1,44 @@
+const expoPreset = require('jest-expo/jest-preset')
+
+// These ship as ES modules only, some of them as nested copies.
+const ES_MODULES =
+  '@noble|@scure|uint8array-tools|micro-packed|cborg|pako|bbqr|valibot'
+
+const alias = { '^@src/(.*)$': '<rootDir>/src/$1' }
+const PLAIN_TESTS = ['<rootDir>/(src/lib|tools|bench)/**/*.test.ts']
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: PLAIN_TESTS,
+      moduleNameMapper: alias,
+      testEnvironmentOptions: {
+        customExportConditions: ['node', 'require', 'default'],
+      },
+      transform: { '\\.[cm]?[jt]s$': '<rootDir>/tools/testing/transform.js' },
+      transformIgnorePatterns: [`^(?!.*/(${ES_MODULES})/).*/node_modules/`],
+      setupFiles: ['<rootDir>/tools/testing/setup-node.js'],
+    },
+    {
+      displayName: 'expo',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/!(lib)/**/*.test.{ts,tsx}'],
+      moduleNameMapper: {
+        '\\.(css|svg)$': '<rootDir>/tools/testing/empty-asset.js',
+        ...alias,
+      },
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(pattern =>
+        pattern.replace(
+          '(?!(',
+          `(?!(.*/node_modules/)?(${ES_MODULES}|nativewind|@gorhom|@shopify|`,
+        ),
+      ),
+      setupFiles: [
+        '<rootDir>/tools/testing/setup-node.js',
+        '<rootDir>/tools/testing/setup-expo.js',
+      ],
+    },
+  ],
+}

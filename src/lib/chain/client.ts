@@ -1,0 +1,69 @@
+import { AppError } from '../errors'
+
+export type ChainErrorCode =
+  | 'offline'
+  | 'timeout'
+  | 'tls'
+  | 'refused'
+  | 'wrong-network'
+  | 'rate-limited'
+  | 'history-too-large'
+  | 'not-found'
+  | 'bad-reply'
+  | 'rejected'
+
+export class ChainError extends AppError<ChainErrorCode> {}
+
+export interface WatchedAddress {
+  address: string
+  /** The output script, in hex. */
+  script: string
+}
+
+export interface HistoryEntry {
+  txid: string
+  /** Null while unconfirmed. */
+  height: number | null
+}
+
+export interface ChainTip {
+  height: number
+  hash: string
+}
+
+/** sat/vB for about 1, 6 and 144 blocks; null where the server has no estimate. */
+export interface FeeEstimates {
+  fast: number | null
+  normal: number | null
+  slow: number | null
+}
+
+export type ChainEvent =
+  | { type: 'tip' }
+  | { type: 'address'; script: string }
+  /** Anything may have changed while the connection was down. */
+  | { type: 'reconnected' }
+
+/**
+ * One server of one network. Callers make many calls at once: the client
+ * pipelines or paces them, checks the genesis hash before it sends any address,
+ * and rejects with a `ChainError`.
+ */
+export interface ChainClient {
+  /** Whether `subscribe` reports changes. If so, a repeated `addressMarker` or `tip` costs no request. */
+  readonly pushes: boolean
+  tip(): Promise<ChainTip>
+  /** Null for an address without history; else an opaque text that changes with its history. */
+  addressMarker(address: WatchedAddress): Promise<string | null>
+  /** The whole history, or a rejection: never a part. */
+  history(address: WatchedAddress): Promise<HistoryEntry[]>
+  /** Bytes that hash to the txid. */
+  rawTransaction(txid: string): Promise<Uint8Array>
+  /** Unix seconds. */
+  blockTime(height: number): Promise<number>
+  feeEstimates(): Promise<FeeEstimates>
+  /** Resolves once the server has the transaction, also if it had it before. */
+  broadcast(raw: Uint8Array): Promise<void>
+  subscribe(listener: (event: ChainEvent) => void): () => void
+  close(): void
+}

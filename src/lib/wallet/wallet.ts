@@ -1,0 +1,42 @@
+import { z } from 'zod'
+
+import { accountSchema } from '../bitcoin/account'
+import { SIGNER_IDS } from '../signers/signer-id'
+import type { RecordKind } from '../storage/record-kind'
+
+export const DEFAULT_GAP_LIMIT = 20
+
+const common = {
+  id: z.string(),
+  name: z.string(),
+  account: accountSchema,
+  createdAt: z.iso.datetime(),
+  gapLimit: z.int().positive(),
+}
+
+export const walletSchema = z.discriminatedUnion('kind', [
+  z.object({
+    ...common,
+    kind: z.literal('hot'),
+    /** Sibling wallets share one secret. */
+    secretId: z.string(),
+    verified: z.boolean(),
+  }),
+  z.object({
+    ...common,
+    kind: z.literal('watch_only'),
+    /** Null when no hardware signer was paired. */
+    signer: z.enum(SIGNER_IDS).nullable(),
+  }),
+])
+
+export type Wallet = z.infer<typeof walletSchema>
+export type HotWallet = Extract<Wallet, { kind: 'hot' }>
+
+export const walletsRecord: RecordKind<Wallet[]> = {
+  name: 'wallets',
+  version: 1,
+  tier: 'user',
+  schema: z.array(walletSchema),
+  empty: [],
+}

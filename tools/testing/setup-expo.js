@@ -1,0 +1,5 @@
+require('react-native-gesture-handler/jestSetup')
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/lib/module/mock'),
+)
