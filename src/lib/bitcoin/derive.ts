@@ -1,0 +1,96 @@
+import { normalizeZ } from '@noble/curves/abstract/curve.js'
+import { secp256k1 } from '@noble/curves/secp256k1.js'
+import { bytesToNumberBE } from '@noble/curves/utils.js'
+import { hmac } from '@noble/hashes/hmac.js'
+import { sha512 } from '@noble/hashes/sha2.js'
+
+import type { Account, AddressSlot, Branch } from './account'
+import { addressOfScript } from './address'
+import { publicNode } from './extended-key'
+import { scriptOfKey } from './script'
+
+const { Point } = secp256k1
+
+// A copy of the generator with a wider table of its own, built at first use.
+const generator = Point.fromAffine(Point.BASE.toAffine()).precompute(7)
+
+type CurvePoint = typeof generator
+
+interface PublicNode {
+  point: CurvePoint
+  publicKey: Uint8Array
+  chainCode: Uint8Array
+}
+
+/**
+ * BIP32's public child derivation for several indexes at once, with one field
+ * inversion for them all. `multiplyUnsafe` is not constant-time, so nothing
+ * private may pass through here.
+ */
+function children(parent: PublicNode, indexes: number[]): PublicNode[] {
+  const keyed = hmac.create(sha512, parent.chainCode).update(parent.publicKey)
+  const digests = indexes.map(index => {
+    const suffix = new Uint8Array(4)
+    new DataView(suffix.buffer).setUint32(0, index)
+    return keyed.clone().update(suffix).digest()
+  })
+  const points = digests.map(digest =>
+    generator
+      .multiplyUnsafe(bytesToNumberBE(digest.subarray(0, 32)))
+      .add(parent.point),
+  )
+  return normalizeZ(Point, points).map((point, at) => ({
+    point,
+    publicKey: point.toBytes(true),
+    chainCode: digests[at]!.subarray(32),
+  }))
+}
+
+const branchesByKey = new Map<string, PublicNode[]>()
+
+function branchNode({ xpub, network }: Account, branch: Branch): PublicNode {
+  let branches = branchesByKey.get(xpub)
+  if (!branches) {
+    const node = publicNode(xpub, network)
+    const publicKey = node.publicKey!
+    const point = Point.fromBytes(publicKey)
+    branches = children(
+      { point, publicKey, chainCode: node.chainCode! },
+      [0, 1],
+    )
+    branchesByKey.set(xpub, branches)
+  }
+  return branches[branch]!
+}
+
+/** Drops the cached keys, so that none stays in memory after a lock. */
+export const forgetDerivedKeys = (): void => branchesByKey.clear()
+
+export interface DerivedAddress extends AddressSlot {
+  publicKey: Uint8Array
+  /** Hex. */
+  script: string
+  address: string
+}
+
+/** `count` addresses from `start` on. Each takes milliseconds on a phone, so ask for about ten between breaths. */
+export function deriveAddresses(
+  account: Account,
+  branch: Branch,
+  start: number,
+  count: number,
+): DerivedAddress[] {
+  const indexes = Array.from({ length: count }, (_, at) => start + at)
+  return children(branchNode(account, branch), indexes).map(
+    ({ publicKey }, at) => {
+      const script = scriptOfKey(account.addressType, publicKey)
+      const address = addressOfScript(script, account.network)!
+      return { branch, index: start + at, publicKey, script, address }
+    },
+  )
+}
+
+export const deriveAddress = (
+  account: Account,
+  { branch, index }: AddressSlot,
+): DerivedAddress => deriveAddresses(account, branch, index, 1)[0]!

@@ -1,0 +1,72 @@
+import { sha256 } from '@noble/hashes/sha2.js'
+import { createBase58check } from '@scure/base'
+import { HDKey } from '@scure/bip32'
+
+import { AppError } from '../errors'
+import type { Account, AddressType } from './account'
+import { NETWORKS, type NetworkId } from './network'
+
+const base58check = createBase58check(sha256)
+
+/** SLIP-132: the version bytes of single-signature public keys. */
+const VERSIONS: Record<AddressType, { main: number; test: number }> = {
+  p2pkh: { main: 0x0488b21e, test: 0x043587cf },
+  p2sh_p2wpkh: { main: 0x049d7cb2, test: 0x044a5262 },
+  p2wpkh: { main: 0x04b24746, test: 0x045f1cf6 },
+}
+
+const versionOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset).getUint32(0)
+
+function withVersion(key: string, version: number): string {
+  const bytes = base58check.decode(key).slice()
+  new DataView(bytes.buffer).setUint32(0, version)
+  return base58check.encode(bytes)
+}
+
+/** The account's key as a ypub, zpub, upub or vpub; a legacy one stays plain. */
+export function slip132Key({ xpub, addressType, network }: Account): string {
+  const side = network === 'mainnet' ? 'main' : 'test'
+  return withVersion(xpub, VERSIONS[addressType][side])
+}
+
+export const publicNode = (xpub: string, network: NetworkId): HDKey =>
+  HDKey.fromExtendedKey(xpub, NETWORKS[network].params.bip32)
+
+export interface ExtendedPublicKey {
+  /** With the plain xpub or tpub prefix. */
+  xpub: string
+  isMainnet: boolean
+  /** What a SLIP-132 prefix says. A plain prefix says nothing. */
+  addressType: AddressType | null
+  node: HDKey
+}
+
+/** Reads a single-signature extended public key with any SLIP-132 prefix. */
+export function parseExtendedKey(text: string): ExtendedPublicKey {
+  if (/^[xyzYZtuvUV]prv/.test(text)) {
+    throw new AppError(
+      'private-key',
+      'This is a private key, which is not supported. Use the recovery phrase, or the public key (xpub).',
+    )
+  }
+  if (/^[YZUV]pub/.test(text)) {
+    throw new AppError('multisig', 'Multisig is not supported.')
+  }
+  try {
+    const version = versionOf(base58check.decode(text))
+    const [type, { main }] = Object.entries(VERSIONS).find(
+      ([, { main, test }]) => version === main || version === test,
+    )!
+    const isMainnet = version === main
+    const network = isMainnet ? 'mainnet' : 'testnet3'
+    const xpub = withVersion(text, NETWORKS[network].params.bip32.public)
+    const addressType = type === 'p2pkh' ? null : (type as AddressType)
+    return { xpub, isMainnet, addressType, node: publicNode(xpub, network) }
+  } catch {
+    throw new AppError(
+      'invalid-key',
+      'This extended public key is damaged. Check that all of it was copied.',
+    )
+  }
+}

@@ -1,0 +1,28 @@
+import { parsePhrase } from './phrase'
+
+const PHRASE =
+  'legal winner thank year wave sausage worth useful legal winner thank yellow'
+const words = PHRASE.split(' ')
+const numbered = words.map((word, at) => `${at + 1}. ${word}`)
+
+test.each([
+  ['capitals and spaces', `  ${PHRASE.toUpperCase()}\u00a0`],
+  ['commas', words.join(', ')],
+  ['a numbered list', numbered.join('\r\n')],
+  [
+    'two numbered columns',
+    [0, 1, 2, 3, 4, 5]
+      .map(row => `${numbered[row]}\t${numbered[row + 6]}\n`)
+      .join(''),
+  ],
+])('reads a phrase pasted with %s', (_, text) => {
+  expect(parsePhrase(text)).toBe(PHRASE)
+})
+
+test.each([
+  [PHRASE.replace('year', 'yeer'), /^Word 4 is not/],
+  [words.slice(1).join(' '), /has 11\./],
+  [PHRASE.replace('yellow', 'year'), /out of order/],
+])('names what is wrong without quoting a word', (text, message) => {
+  expect(() => parsePhrase(text)).toThrow(message)
+})
