@@ -1,0 +1,9 @@
+import { useId, useLayoutEffect } from 'react'
+
+import { blockScreenshots } from '@src/platform/screen'
+
+/** Blocks screenshots for as long as a screen that shows or takes a secret is mounted. */
+export function useSecretScreen(): void {
+  const holder = useId()
+  useLayoutEffect(() => blockScreenshots(holder), [holder])
+}

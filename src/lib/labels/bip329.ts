@@ -1,0 +1,123 @@
+import { z } from 'zod'
+
+import { AppError } from '../errors'
+import { refuseLargeFile } from '../files'
+import { breathe } from '../pacing'
+import type { Coin } from '../wallet/view'
+import { type Label, labelKey, type Labels } from './labels'
+
+export const MAX_LABEL_FILE_BYTES = 10_000_000
+const MAX_LINE_BYTES = 20_000
+const MAX_LABELS = 100_000
+
+const TXID = /^[0-9a-f]{64}$/
+const OUTPOINT = /^[0-9a-f]{64}:(0|[1-9]\d{0,9})$/
+
+/** References of these types are hex, so their case means nothing. */
+const HEX_REFS = new Map([
+  ['tx', TXID],
+  ['input', OUTPOINT],
+  ['output', OUTPOINT],
+  ['pubkey', /^([0-9a-f]{2}){32,65}$/],
+])
+
+const lineSchema = z.looseObject({
+  type: z.string().trim().toLowerCase().min(1),
+  ref: z.string().trim().min(1),
+  label: z.string().nullish(),
+  // An early version of the BIP wrote it as a string.
+  spendable: z.union([z.boolean(), z.stringbool()]).nullish(),
+})
+
+function parseLine(text: string): Label | null {
+  const { data } = lineSchema.safeParse(JSON.parse(text))
+  if (!data) return null
+  const { label, spendable, ...line } = data
+  const shape = HEX_REFS.get(line.type)
+  const isBech32 = line.type === 'addr' && /^(bc|tb|bcrt)1/i.test(line.ref)
+  const ref = shape || isBech32 ? line.ref.toLowerCase() : line.ref
+  if (shape && !shape.test(ref)) return null
+  const entry: Label = { ...line, ref }
+  if (label?.trim()) entry.label = label
+  if (typeof spendable === 'boolean') entry.spendable = spendable
+  return entry
+}
+
+export interface LabelFile {
+  entries: Label[]
+  /** Lines that are not BIP329. Blank ones do not count. */
+  skipped: number
+}
+
+const LF = 10
+const CR = 13
+
+/** Reads a BIP329 file line by line, so that one bad line costs only itself. */
+export async function parseLabelFile(bytes: Uint8Array): Promise<LabelFile> {
+  refuseLargeFile(bytes.length, MAX_LABEL_FILE_BYTES)
+  const decoder = new TextDecoder('utf-8', { fatal: true })
+  const file: LabelFile = { entries: [], skipped: 0 }
+  for (let start = 0, end = 0; start < bytes.length; start = ++end) {
+    while (end < bytes.length && bytes[end] !== LF && bytes[end] !== CR) end++
+    if (end === start) continue
+    await breathe()
+    let entry: Label | null = null
+    try {
+      if (end - start <= MAX_LINE_BYTES) {
+        const text = decoder.decode(bytes.subarray(start, end)).trim()
+        if (!text) continue
+        entry = parseLine(text)
+      }
+    } catch {
+      // Not UTF-8, or not JSON.
+    }
+    if (entry) file.entries.push(entry)
+    else file.skipped += 1
+    if (file.entries.length + file.skipped > MAX_LABELS) throw tooManyLabels()
+  }
+  if (file.entries.length === 0) {
+    throw new AppError(
+      'no-labels',
+      'No labels were found. A BIP329 file is UTF-8 text with one JSON object on each line.',
+    )
+  }
+  return file
+}
+
+const tooManyLabels = () =>
+  new AppError('too-many-labels', 'A wallet can hold at most 100,000 labels.')
+
+/** Merges by type and reference. What is imported wins, unless it is empty. */
+export function mergeLabels(labels: Labels, entries: Label[]): Labels {
+  const merged = { ...labels }
+  for (const entry of entries) {
+    const key = labelKey(entry.type, entry.ref)
+    const known = merged[key]
+    merged[key] = known ? { ...known, ...entry } : entry
+  }
+  if (Object.keys(merged).length > MAX_LABELS) throw tooManyLabels()
+  return merged
+}
+
+/** Every label, and a line for each coin, so that a thaw travels as well as a freeze. */
+export async function writeLabelFile(
+  labels: Labels,
+  coins: readonly Coin[],
+): Promise<string> {
+  const entries = Object.values(labels)
+  for (const { outpoint } of coins) {
+    if (!labels[labelKey('output', outpoint)]) {
+      entries.push({ type: 'output', ref: outpoint })
+    }
+  }
+  let text = ''
+  for (const entry of entries) {
+    await breathe()
+    const line =
+      entry.type === 'output'
+        ? { ...entry, spendable: entry.spendable ?? true }
+        : entry
+    text += `${JSON.stringify(line)}\n`
+  }
+  return text
+}

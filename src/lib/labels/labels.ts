@@ -1,0 +1,86 @@
+import { z } from 'zod'
+
+import type { RecordKind } from '../storage/record-kind'
+import type { Coin } from '../wallet/view'
+
+export type LabelType = 'tx' | 'addr' | 'output' | 'input' | 'xpub' | 'pubkey'
+
+/** One line of BIP329. Fields and types that we do not use are carried along. */
+export interface Label {
+  type: string
+  ref: string
+  label?: string
+  /** Of an output: false means frozen. */
+  spendable?: boolean
+  [field: string]: unknown
+}
+
+/** A wallet's labels, by type and reference. */
+export type Labels = Readonly<Record<string, Label>>
+
+/** BIP329's suggested limit. Longer imported labels are kept whole. */
+export const MAX_TYPED_LABEL = 255
+
+const isLabel = (value: Partial<Label> | null) =>
+  typeof value?.type === 'string' &&
+  typeof value.ref === 'string' &&
+  typeof (value.label ?? '') === 'string'
+
+/** Scoped by wallet. */
+export const labelsRecord: RecordKind<Labels> = {
+  name: 'labels',
+  version: 1,
+  tier: 'user',
+  // A plain loop: a schema for each of 10,000 entries would stall a phone.
+  schema: z.custom<Labels>(
+    value => value instanceof Object && Object.values(value).every(isLabel),
+  ),
+  empty: {},
+}
+
+export const labelKey = (type: string, ref: string): string => `${type}:${ref}`
+
+/** Empty when there is none. */
+export const labelOf = (labels: Labels, type: LabelType, ref: string): string =>
+  labels[labelKey(type, ref)]?.label ?? ''
+
+export const isFrozen = (labels: Labels, outpoint: string): boolean =>
+  labels[labelKey('output', outpoint)]?.spendable === false
+
+/** A coin without a label of its own shows its transaction's, or its address's. */
+export const coinLabel = (labels: Labels, coin: Coin): string =>
+  labelOf(labels, 'output', coin.outpoint) ||
+  labelOf(labels, 'tx', coin.txid) ||
+  labelOf(labels, 'addr', coin.address)
+
+/** An empty text removes the label, and leaves a freeze as it is. */
+export function withLabel(
+  labels: Labels,
+  type: LabelType,
+  ref: string,
+  text: string,
+): Labels {
+  const key = labelKey(type, ref)
+  const entry: Label = { ...labels[key], type, ref, label: text.trim() }
+  const next = { ...labels, [key]: entry }
+  if (!entry.label) delete entry.label
+  if (Object.keys(entry).length === 2) delete next[key]
+  return next
+}
+
+export function withFrozen(
+  labels: Labels,
+  outpoint: string,
+  frozen: boolean,
+): Labels {
+  const key = labelKey('output', outpoint)
+  return {
+    ...labels,
+    [key]: {
+      ...labels[key],
+      type: 'output',
+      ref: outpoint,
+      spendable: !frozen,
+    },
+  }
+}

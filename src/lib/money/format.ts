@@ -1,0 +1,57 @@
+export type BitcoinUnit = 'btc' | 'sats'
+
+export const SATS_PER_BTC = 100_000_000
+
+export const UNIT_LABELS: Record<BitcoinUnit, string> = {
+  btc: 'BTC',
+  sats: 'sats',
+}
+
+export interface NumberMarks {
+  decimal: string
+  group: string
+}
+
+const marksByLocale = new Map<string, NumberMarks>()
+
+/** A locale's decimal and grouping marks, for use with Latin digits. */
+export function numberMarks(locale: string): NumberMarks {
+  let marks = marksByLocale.get(locale)
+  if (!marks) {
+    const sample = new Intl.NumberFormat(locale).format(1234567.8)
+    const decimal = sample.slice(-2, -1) === ',' ? ',' : '.'
+    const group = /[.,'’\s]/.exec(sample.slice(0, -2))?.[0] ?? ','
+    marks = { decimal, group }
+    marksByLocale.set(locale, marks)
+  }
+  return marks
+}
+
+/** `-0.00250000`: eight decimals and a dot, whatever the locale. */
+export function formatBtc(sats: number): string {
+  const digits = String(Math.abs(sats)).padStart(9, '0')
+  return `${sats < 0 ? '-' : ''}${digits.slice(0, -8)}.${digits.slice(-8)}`
+}
+
+/** A plain dot-decimal number with the locale's marks. */
+export function localiseNumber(plain: string, locale: string): string {
+  const { decimal, group } = numberMarks(locale)
+  const [whole = '', fraction] = plain.split('.')
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group)
+  return fraction === undefined ? grouped : `${grouped}${decimal}${fraction}`
+}
+
+/** The number alone. BTC keeps all eight decimals, so that it is never misread as thousands. */
+export const formatSatsNumber = (
+  sats: number,
+  unit: BitcoinUnit,
+  locale: string,
+): string =>
+  localiseNumber(unit === 'btc' ? formatBtc(sats) : String(sats), locale)
+
+/** `0.00250000 BTC` or `250,000 sats`. */
+export const formatSats = (
+  sats: number,
+  unit: BitcoinUnit,
+  locale: string,
+): string => `${formatSatsNumber(sats, unit, locale)} ${UNIT_LABELS[unit]}`

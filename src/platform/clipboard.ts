@@ -1,0 +1,51 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
+
+import { AppError } from '@src/lib/errors'
+
+import { withSystemUi } from './system-ui'
+
+export const SECRET_CLIPBOARD_SECONDS = 60
+
+/** Set while the clipboard holds a secret of ours. */
+let clearTimer: ReturnType<typeof setTimeout> | undefined
+
+function forgetSecret(): void {
+  clearTimeout(clearTimer)
+  clearTimer = undefined
+}
+
+export async function copyText(text: string): Promise<void> {
+  if (!(await setStringAsync(text))) {
+    throw new AppError('clipboard', 'The text could not be copied.')
+  }
+  forgetSecret()
+}
+
+/** Empties the clipboard if it holds a secret of ours; tries again later if the system refuses. */
+export async function clearCopiedSecret(): Promise<void> {
+  if (clearTimer === undefined) return
+  await copyText('').catch(() => clearAfter(5))
+}
+
+function clearAfter(seconds: number): void {
+  clearTimeout(clearTimer)
+  clearTimer = setTimeout(clearCopiedSecret, seconds * 1000)
+}
+
+/** Copies, and empties the clipboard again after a minute. */
+export async function copySecret(secret: string): Promise<void> {
+  await copyText(secret)
+  clearAfter(SECRET_CLIPBOARD_SECONDS)
+}
+
+export async function readClipboard(): Promise<string> {
+  // iOS asks before it lets an app paste.
+  const text = await withSystemUi(() => getStringAsync()).catch(() => {
+    throw new AppError(
+      'clipboard',
+      'The clipboard could not be read. Allow pasting, or type the text.',
+    )
+  })
+  if (!text.trim()) throw new AppError('clipboard', 'The clipboard is empty.')
+  return text
+}

@@ -1,0 +1,39 @@
+import * as Brightness from 'expo-brightness'
+import {
+  allowScreenCaptureAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture'
+import { Platform } from 'react-native'
+
+/** Blocks screenshots and recordings until the returned function is called. */
+export function blockScreenshots(holder: string): () => void {
+  const blocked = preventScreenCaptureAsync(holder)
+  return () => void blocked.then(() => allowScreenCaptureAsync(holder))
+}
+
+// One queue, so that a second screen never takes full brightness for the user's own.
+let changes = Promise.resolve()
+let holders = 0
+let usualBrightness = 0
+
+async function raise(): Promise<void> {
+  if (holders++ > 0) return
+  usualBrightness = await Brightness.getBrightnessAsync()
+  await Brightness.setBrightnessAsync(1)
+}
+
+async function restore(): Promise<void> {
+  if (--holders > 0) return
+  await (Platform.OS === 'android'
+    ? Brightness.restoreSystemBrightnessAsync()
+    : Brightness.setBrightnessAsync(usualBrightness))
+}
+
+/** Full brightness until the returned function is called. A refusal only leaves the screen dim. */
+export function brighten(): () => void {
+  const queue = (change: () => Promise<void>) => {
+    changes = changes.then(change).catch(() => {})
+  }
+  queue(raise)
+  return () => queue(restore)
+}

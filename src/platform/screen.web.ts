@@ -1,0 +1,3 @@
+// A page can neither block screenshots nor set the brightness.
+export const blockScreenshots = () => () => {}
+export const brighten = () => () => {}

@@ -1,0 +1,54 @@
+#!/usr/bin/env node
+// Every command that needs set-up. It uses Node's own modules only, since in a
+// fresh clone it runs before anything is installed.
+import { buildWeb, exportPhoneBundles } from './tasks/build.mjs'
+import { installDependencies, prepareSource } from './tasks/prepare.mjs'
+import { run } from './tasks/shell.mjs'
+import { installTestPrograms } from './tasks/test-programs.mjs'
+
+function buildForPhone(command, args) {
+  const isStoreBuild = process.env.APP_VARIANT === 'production'
+  run('tsx', [
+    'tools/prices/main.ts',
+    ...(isStoreBuild ? ['--require-fresh'] : []),
+  ])
+  run('expo', [command, ...args])
+}
+
+const TASKS = {
+  demo() {
+    buildWeb()
+    run('tsx', ['tools/demo/main.ts'])
+  },
+  web: buildWeb,
+  e2e(args) {
+    installTestPrograms()
+    buildWeb()
+    run('playwright', ['test', ...args])
+  },
+  test() {
+    installTestPrograms()
+    prepareSource()
+    run('npm', ['run', '-s', 'format:check'])
+    run('npm', ['run', '-s', 'lint'])
+    run('tsc')
+    run('jest')
+    TASKS.e2e([])
+  },
+  bundles: exportPhoneBundles,
+  start(args) {
+    prepareSource()
+    run('expo', ['start', ...args])
+  },
+  prebuild: args => buildForPhone('prebuild', args),
+  ios: args => buildForPhone('run:ios', args),
+  android: args => buildForPhone('run:android', args),
+}
+
+const [name = 'demo', ...args] = process.argv.slice(2)
+if (!Object.hasOwn(TASKS, name)) {
+  console.error(`Unknown command. Use one of: ${Object.keys(TASKS).join(', ')}`)
+  process.exit(2)
+}
+installDependencies()
+TASKS[name](args)
