@@ -1,0 +1,92 @@
+import { AppError } from '../errors'
+
+/** BIP21. The address is as written: check it against a network before use. */
+export interface PaymentRequest {
+  address: string
+  sats?: number
+  label?: string
+  message?: string
+}
+
+const SCHEME = /^bitcoin:(\/\/)?/i
+const MAX_SATS = 21e14
+const MAX_LENGTH = 8000
+
+const invalid = (message: string) => new AppError('invalid-uri', message)
+
+export const isPaymentUri = (text: string): boolean => SCHEME.test(text)
+
+/** A BIP21 amount is in BTC with a dot, whatever the locale. */
+function satsOf(amount: string): number {
+  const [, whole, fraction = ''] =
+    /^(\d*)(?:\.(\d{0,8})0*)?$/.exec(amount) ?? []
+  const sats = Number(`${whole}${fraction.padEnd(8, '0')}`)
+  if (!/\d/.test(amount) || !(sats <= MAX_SATS)) {
+    throw invalid(
+      'The amount in this payment link is not a valid number of BTC. Ask for a new link.',
+    )
+  }
+  return sats
+}
+
+function decodeText(value: string): string {
+  try {
+    return decodeURIComponent(value)
+  } catch {
+    // A stray percent sign in a label is no reason to refuse the payment.
+    return value
+  }
+}
+
+export function parsePaymentUri(uri: string): PaymentRequest {
+  if (uri.length > MAX_LENGTH) throw invalid('This payment link is too long.')
+  const [address = '', ...query] = uri.trim().replace(SCHEME, '').split('?')
+  if (!address) {
+    throw invalid(
+      'This payment link has no Bitcoin address. Lightning is not supported.',
+    )
+  }
+  const request: PaymentRequest = { address }
+  const amounts = new Set<number>()
+  // Links copied out of a web page or a mail keep their HTML ampersands.
+  for (const pair of query.join('?').split(/&(?:amp;)?/)) {
+    const [key = '', ...rest] = pair.split('=')
+    const name = decodeText(key).toLowerCase()
+    const value = decodeText(rest.join('='))
+    if (name.startsWith('req-')) {
+      throw invalid(
+        'This payment link requires a feature that this wallet does not have.',
+      )
+    }
+    if (!value) continue
+    if (name === 'amount') amounts.add(satsOf(value))
+    if (name === 'label' || name === 'message') request[name] = value
+  }
+  if (amounts.size > 1) {
+    throw invalid('This payment link has two amounts. Ask for a new link.')
+  }
+  const [sats] = amounts
+  return sats ? { ...request, sats } : request
+}
+
+function amountOf(sats: number): string {
+  const digits = String(sats).padStart(9, '0')
+  return `${digits.slice(0, -8)}.${digits.slice(-8)}`.replace(/\.?0+$/, '')
+}
+
+export function buildPaymentUri({
+  address,
+  sats,
+  label,
+  message,
+}: PaymentRequest): string {
+  const query = Object.entries({
+    amount: sats ? amountOf(sats) : '',
+    label,
+    message,
+  })
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value!)}`)
+    .join('&')
+  return `bitcoin:${address}${query && `?${query}`}`
+}

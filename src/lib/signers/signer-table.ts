@@ -1,0 +1,255 @@
+import type { QrEncoding } from '../qr/message'
+import type { QrDensity, QrSpeed } from '../qr/presets'
+import type { SignerId } from './signer-id'
+
+export type Transport = 'qr' | 'nfc' | 'file'
+
+/** What to do on the device, for each transport that it has, the best first. */
+export type StepsByTransport = Partial<Record<Transport, string[]>>
+
+export interface SignerQr {
+  /** Those that it reads, the best first. */
+  encodings: QrEncoding[]
+  density: QrDensity
+  speed: QrSpeed
+  maxFrames?: number
+}
+
+export interface Signer {
+  name: string
+  /** A card signs sighashes over NFC and never sees a PSBT. */
+  kind: 'psbt' | 'card'
+  pairing: StepsByTransport
+  signing: StepsByTransport
+  /** Null without a camera. */
+  qr: SignerQr | null
+  /** The largest PSBT that it takes, where its maker names a limit. */
+  maxPsbtBytes: Partial<Record<Transport, number>>
+  /** Where the device shows its master fingerprint. Null where unknown. */
+  fingerprintMenu: string | null
+  /** Where it lists its receive addresses. Null where unknown. */
+  addressMenu: string | null
+}
+
+const COLDCARD_EXPORT = 'Open Advanced/Tools › Export Wallet › Generic JSON.'
+const COLDCARD_ACCOUNT = 'Accept account 0, or enter another number.'
+const COLDCARD_MAX_BYTES = 2 * 1024 * 1024
+const CHECK_AND_APPROVE = 'Check the address, amount and fee, then approve.'
+const SCAN_REPLY = 'Scan the code that it shows.'
+const SAVE_TO_CARD = 'Save the file to a microSD card and insert it.'
+const OPEN_SIGNED = 'Open the signed file from the card here.'
+const OPEN_EXPORT = 'Save it to the microSD card, then open that file here.'
+
+const coldcard = {
+  kind: 'psbt',
+  pairing: {
+    nfc: [
+      'Turn on Settings › Hardware On/Off › NFC Sharing.',
+      COLDCARD_EXPORT,
+      COLDCARD_ACCOUNT,
+      'Choose NFC, then hold your phone to the Coldcard.',
+    ],
+    file: [COLDCARD_EXPORT, COLDCARD_ACCOUNT, OPEN_EXPORT],
+  },
+  signing: {
+    nfc: [
+      'Open Advanced/Tools › NFC Tools › Sign PSBT.',
+      'Hold your phone to the Coldcard to send the transaction.',
+      CHECK_AND_APPROVE,
+      'Hold your phone to it again to read the reply.',
+    ],
+    file: [
+      SAVE_TO_CARD,
+      'Choose Ready To Sign.',
+      CHECK_AND_APPROVE,
+      OPEN_SIGNED,
+    ],
+  },
+  maxPsbtBytes: { nfc: 8000, qr: COLDCARD_MAX_BYTES, file: COLDCARD_MAX_BYTES },
+  fingerprintMenu: 'Advanced/Tools › View Identity',
+  addressMenu: 'Address Explorer',
+} satisfies Partial<Signer>
+
+const KRUX_EXPORT = 'Load your key, then open Extended Public Key.'
+const PASSPORT_EXPORT =
+  'Open Manage Account › Connect Wallet › Sparrow › Single-sig.'
+
+/** Menu names differ a little between firmware versions. */
+export const SIGNERS: Record<SignerId, Signer> = {
+  coldcard_mk4: { ...coldcard, name: 'Coldcard Mk4', qr: null },
+  coldcard_q: {
+    ...coldcard,
+    name: 'Coldcard Q',
+    pairing: {
+      qr: [COLDCARD_EXPORT, COLDCARD_ACCOUNT, 'Press the QR key.'],
+      ...coldcard.pairing,
+    },
+    signing: {
+      qr: [
+        'Press the QR key and scan this code.',
+        CHECK_AND_APPROVE,
+        SCAN_REPLY,
+      ],
+      ...coldcard.signing,
+    },
+    qr: { encodings: ['bbqr'], density: 'high', speed: 'normal' },
+  },
+  tapsigner: {
+    name: 'TAPSIGNER',
+    kind: 'card',
+    pairing: {
+      nfc: ['Enter the card’s code.', 'Hold the card to your phone.'],
+    },
+    signing: {
+      nfc: [
+        'Check the payment here: the card has no screen.',
+        'Enter the card’s code.',
+        'Hold the card to your phone until it is done.',
+      ],
+    },
+    qr: null,
+    maxPsbtBytes: {},
+    fingerprintMenu: null,
+    addressMenu: null,
+  },
+  krux: {
+    name: 'Krux',
+    kind: 'psbt',
+    pairing: {
+      qr: [KRUX_EXPORT, 'Choose XPUB - QR Code.'],
+      file: [KRUX_EXPORT, 'Choose XPUB - Text.', OPEN_EXPORT],
+    },
+    signing: {
+      qr: [
+        'Open Sign › PSBT › Load from camera, and scan this code.',
+        'Check the address, amount and fee, then choose Sign to QR code.',
+        SCAN_REPLY,
+      ],
+      file: [
+        SAVE_TO_CARD,
+        'Open Sign › PSBT › Load from SD card.',
+        'Check the address, amount and fee, then choose Sign to SD card.',
+        OPEN_SIGNED,
+      ],
+    },
+    qr: { encodings: ['ur', 'bbqr', 'pmofn'], density: 'low', speed: 'normal' },
+    maxPsbtBytes: {},
+    fingerprintMenu: 'Wallet',
+    addressMenu: 'Address › List Addresses',
+  },
+  jade: {
+    name: 'Jade',
+    kind: 'psbt',
+    pairing: {
+      qr: [
+        'Unlock Jade, then open Options › Wallet › Export Xpub.',
+        'Under its options, choose Singlesig and an address type.',
+      ],
+      file: [
+        'Plug in a USB drive.',
+        'Open Options › USB Storage › Export Xpub.',
+        'Open jade-xpub.txt from the drive here.',
+      ],
+    },
+    signing: {
+      qr: ['Choose Scan QR and scan this code.', CHECK_AND_APPROVE, SCAN_REPLY],
+      file: [
+        'Save the file to a USB drive and plug it in.',
+        'Open Options › USB Storage › Sign.',
+        CHECK_AND_APPROVE,
+        'Open the signed file from the drive here.',
+      ],
+    },
+    qr: { encodings: ['ur'], density: 'low', speed: 'normal' },
+    maxPsbtBytes: {},
+    fingerprintMenu: 'The home screen',
+    addressMenu: 'Options › Wallet › Address Explorer',
+  },
+  seedsigner: {
+    name: 'SeedSigner',
+    kind: 'psbt',
+    pairing: {
+      qr: [
+        'Open Seeds, choose your seed, then Export Xpub.',
+        'Choose Single Sig and an address type.',
+        'Choose Sparrow, then Export Xpub.',
+      ],
+    },
+    signing: {
+      qr: [
+        'Choose Scan and scan this code, then pick your seed.',
+        CHECK_AND_APPROVE,
+        SCAN_REPLY,
+      ],
+    },
+    qr: { encodings: ['ur', 'pmofn'], density: 'low', speed: 'normal' },
+    maxPsbtBytes: {},
+    fingerprintMenu: 'Seeds',
+    addressMenu: 'Seeds › your seed › Address Explorer',
+  },
+  passport: {
+    name: 'Passport',
+    kind: 'psbt',
+    pairing: {
+      qr: [PASSPORT_EXPORT, 'Choose QR Code.'],
+      file: [PASSPORT_EXPORT, 'Choose microSD.', OPEN_EXPORT],
+    },
+    signing: {
+      qr: [
+        'Choose Sign with QR Code and scan this code.',
+        CHECK_AND_APPROVE,
+        SCAN_REPLY,
+      ],
+      file: [
+        SAVE_TO_CARD,
+        'Choose Sign with microSD.',
+        CHECK_AND_APPROVE,
+        OPEN_SIGNED,
+      ],
+    },
+    qr: {
+      encodings: ['ur'],
+      density: 'medium',
+      speed: 'normal',
+      maxFrames: 128,
+    },
+    maxPsbtBytes: { qr: 24 * 1024 },
+    fingerprintMenu: 'Manage Account › Account Details',
+    addressMenu: 'Manage Account › Explore Addresses',
+  },
+  other: {
+    name: 'Other signer',
+    kind: 'psbt',
+    pairing: {
+      qr: [
+        'Find the signer’s export for a single-signature wallet.',
+        'If it lists wallet apps, choose Sparrow.',
+        'Show the export as a QR code.',
+      ],
+      file: [
+        'Find the signer’s export for a single-signature wallet.',
+        'Save its descriptor, xpub or JSON, then open that file here.',
+      ],
+    },
+    signing: {
+      qr: ['Scan this code with the signer.', CHECK_AND_APPROVE, SCAN_REPLY],
+      file: [
+        'Save the file and open it on the signer.',
+        CHECK_AND_APPROVE,
+        'Open the signed file here.',
+      ],
+    },
+    qr: {
+      encodings: ['ur', 'bbqr', 'pmofn'],
+      density: 'medium',
+      speed: 'normal',
+    },
+    maxPsbtBytes: {},
+    fingerprintMenu: null,
+    addressMenu: null,
+  },
+}
+
+/** The transports of `pairing` or `signing`, the best first. */
+export const transportsOf = (steps: StepsByTransport): Transport[] =>
+  Object.keys(steps) as Transport[]
