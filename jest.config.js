@@ -4,7 +4,10 @@ const expoPreset = require('jest-expo/jest-preset')
 const ES_MODULES =
   '@noble|@scure|uint8array-tools|micro-packed|cborg|pako|bbqr|valibot'
 
-const alias = { '^@src/(.*)$': '<rootDir>/src/$1' }
+const alias = {
+  '^@src/(.*)$': '<rootDir>/src/$1',
+  '^bbqr$': '<rootDir>/node_modules/bbqr/dist/bbqr.js',
+}
 const PLAIN_TESTS = ['<rootDir>/(src/lib|tools|bench)/**/*.test.ts']
 
 module.exports = {

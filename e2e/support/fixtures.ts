@@ -12,8 +12,8 @@ export { expect }
 
 export const test = base.extend({
   camera: [
-    async ({}, use) => {
-      const folder = mkdtempSync(join(tmpdir(), 'camera-'))
+    async ({ browserName }, use) => {
+      const folder = mkdtempSync(join(tmpdir(), `${browserName}-camera-`))
       await use(new Camera(join(folder, 'video.y4m')))
       rmSync(folder, { recursive: true })
     },
