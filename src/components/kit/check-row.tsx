@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+
+import { CheckMark } from './check-mark'
+import { RowFrame, type RowFrameProps } from './row-frame'
+
+interface CheckRowProps extends RowFrameProps {
+  checked: boolean
+  onPress: () => void
+  right?: ReactNode
+}
+
+export function CheckRow({ checked, right, ...frame }: CheckRowProps) {
+  return (
+    <RowFrame {...frame} role="checkbox" aria-checked={checked}>
+      {right}
+      <CheckMark checked={checked} />
+    </RowFrame>
+  )
+}
+
+export function RadioRow({ checked, right, ...frame }: CheckRowProps) {
+  return (
+    <RowFrame {...frame} role="radio" aria-checked={checked}>
+      {right}
+      <CheckMark checked={checked} round />
+    </RowFrame>
+  )
+}

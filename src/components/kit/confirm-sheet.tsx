@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+
+import { Button } from './button'
+import { Notice } from './notice'
+import { Sheet, type SheetProps } from './sheet'
+import { Text } from './text'
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'flush'> {
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  onConfirm: () => void
+  danger?: boolean
+  busy?: boolean
+  disabled?: boolean
+  error?: string | null
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  danger,
+  busy,
+  disabled,
+  error,
+  children,
+  ...sheet
+}: ConfirmSheetProps) {
+  return (
+    <Sheet {...sheet}>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {children}
+      <Notice tone="danger">{error}</Notice>
+      <View className="gap-2">
+        <Button
+          label={confirmLabel}
+          variant={danger ? 'danger' : 'primary'}
+          busy={busy}
+          disabled={disabled}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          onPress={sheet.onClose}
+        />
+      </View>
+    </Sheet>
+  )
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Text } from './text'
+
+interface DetailRowProps {
+  label: string
+  /** Puts the value under its label, for addresses and other long text. */
+  stacked?: boolean
+  children: ReactNode
+}
+
+export function DetailRow({ label, stacked, children }: DetailRowProps) {
+  const isText = typeof children === 'string' || typeof children === 'number'
+  return (
+    <View
+      className={`border-b border-hairline py-3 ${stacked ? 'gap-1' : 'flex-row flex-wrap justify-between gap-x-4'}`}
+    >
+      <Text tone="muted">{label}</Text>
+      <View className={stacked ? '' : 'ml-auto max-w-full items-end'}>
+        {isText ? (
+          <Text selectable className={stacked ? '' : 'text-right'}>
+            {children}
+          </Text>
+        ) : (
+          children
+        )}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,11 @@
+export interface Option<Value> {
+  value: Value
+  label: string
+  detail?: string
+}
+
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[]
+  value: Value | null | undefined
+  onChange: (value: Value) => void
+}
