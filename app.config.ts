@@ -17,6 +17,14 @@ if (!(variant in VARIANTS)) {
 const { name, idSuffix } = VARIANTS[variant as keyof typeof VARIANTS]
 const appId = `org.bitcoinhardwarewallet.app${idSuffix}`
 
+/** The domain that vouches for the app's passkeys. Without it, backup is unavailable. */
+const passkeyDomain = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN
+
+const TAPSIGNER_APPLET = 'F0436F696E6B697465434152447631'
+
+const androidPermissions = (...names: string[]) =>
+  names.map(permission => `android.permission.${permission}`)
+
 const config: ExpoConfig = {
   name,
   slug: 'bitcoin-hardware-wallet',
@@ -24,10 +32,76 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId },
-  android: { package: appId },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : [],
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
+      // A home Esplora server is often plain HTTP, under any host name.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription:
+        'Reach your own Bitcoin server on this network.',
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    permissions: androidPermissions(
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'NFC',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      // The library that blocks screenshots crashes at start without it.
+      'DETECT_SCREEN_CAPTURE',
+    ),
+    // What the template and the libraries ask for, and the app never uses.
+    blockedPermissions: androidPermissions(
+      'ACCESS_WIFI_STATE',
+      'CHANGE_NETWORK_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+      'WRITE_SETTINGS',
+    ),
+  },
   web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    'react-native-quick-crypto',
+    '@react-native-community/datetimepicker',
+    ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Scan addresses, keys and signed transactions.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Unlock the app and confirm payments.' },
+    ],
+    [
+      'react-native-nfc-manager',
+      {
+        nfcPermission: 'Talk to your hardware signer when you tap it.',
+        selectIdentifiers: [TAPSIGNER_APPLET],
+        // The App Store rejects the NDEF format; tag sessions cover it.
+        includeNdefEntitlement: false,
+      },
+    ],
+    './tools/native/with-android-settings',
+  ],
   experiments: { typedRoutes: true },
 }
 

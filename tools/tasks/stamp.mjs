@@ -18,7 +18,7 @@ function filesUnder(path) {
     : [path]
 }
 
-function digest(inputs) {
+export function digest(inputs) {
   const hash = createHash('sha256')
   for (const file of inputs.flatMap(filesUnder)) {
     if (/\.test\.tsx?$/.test(file)) continue

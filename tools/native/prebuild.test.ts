@@ -1,0 +1,144 @@
+import { execFileSync } from 'node:child_process'
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import plist from '@expo/plist'
+import { AndroidConfig } from 'expo/config-plugins'
+
+const ROOT = join(__dirname, '../..')
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'))
+const read = (...path) => readFileSync(join(project, ...path), 'utf8')
+
+let manifest, application, info, entitlements
+
+beforeAll(async () => {
+  for (const file of ['package.json', 'app.config.ts']) {
+    cpSync(join(ROOT, file), join(project, file))
+  }
+  for (const folder of ['node_modules', 'src', 'tools']) {
+    symlinkSync(join(ROOT, folder), join(project, folder))
+  }
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],
+    {
+      cwd: project,
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        APP_VARIANT: 'production',
+        EXPO_PUBLIC_PASSKEY_DOMAIN: 'wallet.example',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
+  )
+  ;({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(project, 'android/app/src/main/AndroidManifest.xml'),
+  ))
+  ;[application] = manifest.application
+  const name = readdirSync(join(project, 'ios')).find(entry =>
+    /^Bitcoin\w+$/.test(entry),
+  )
+  info = plist.parse(read('ios', name, 'Info.plist'))
+  entitlements = plist.parse(read('ios', name, `${name}.entitlements`))
+}, 180_000)
+
+afterAll(() => rmSync(project, { recursive: true }))
+
+const namesOf = (entries, removed) =>
+  entries
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name'].split('.').pop())
+
+test('Android neither backs up nor transfers our data', () => {
+  expect(application.$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  })
+  const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml')
+  for (const section of ['cloud-backup', 'device-transfer']) {
+    const [, body] = rules.split(new RegExp(`</?${section}>`))
+    for (const domain of ['root', 'file', 'database', 'sharedpref']) {
+      expect(body).toContain(`<exclude domain="${domain}" path="." />`)
+    }
+  }
+})
+
+test('Android asks only for what the app uses', () => {
+  expect(namesOf(manifest['uses-permission'], false)).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
+    'INTERNET',
+    'NFC',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+  ])
+})
+
+test("each permission in a library's own manifest is ours or is removed", () => {
+  const known = manifest['uses-permission'].map(({ $ }) => $['android:name'])
+  const { dependencies } = JSON.parse(read('package.json'))
+  const asked = Object.keys(dependencies).flatMap(name => {
+    try {
+      const file = 'android/src/main/AndroidManifest.xml'
+      return (
+        read('node_modules', name, file).match(/android\.permission\.\w+/g) ??
+        []
+      )
+    } catch {
+      return []
+    }
+  })
+  expect(asked).toContain('android.permission.CAMERA')
+  expect(asked.filter(name => !known.includes(name))).toEqual([])
+})
+
+test("the barcode reader's telemetry is marked for removal", () => {
+  expect(
+    namesOf([...application.service, ...application.receiver], true),
+  ).toEqual([
+    'TransportBackendDiscovery',
+    'JobInfoSchedulerService',
+    'AlarmManagerSchedulerBroadcastReceiver',
+  ])
+})
+
+test('Android has room for a long history, and reaches a home server', () => {
+  expect(read('android/gradle.properties')).toContain(
+    'AsyncStorage_db_size_in_MB=512',
+  )
+  expect(application.$['android:usesCleartextTraffic']).toBe('true')
+})
+
+test('iOS asks only for what the app uses, and keeps records out of iCloud', () => {
+  expect(
+    Object.keys(info).filter(key => key.endsWith('UsageDescription')),
+  ).toEqual([
+    'NFCReaderUsageDescription',
+    'NSCameraUsageDescription',
+    'NSFaceIDUsageDescription',
+    'NSLocalNetworkUsageDescription',
+  ])
+  expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true)
+  expect(info.UIFileSharingEnabled).toBeUndefined()
+})
+
+test('iOS may talk to a TAPSIGNER and use passkeys of the domain', () => {
+  expect(
+    info['com.apple.developer.nfc.readersession.iso7816.select-identifiers'],
+  ).toEqual(['F0436F696E6B697465434152447631'])
+  expect({ ...entitlements }).toEqual({
+    'com.apple.developer.associated-domains': ['webcredentials:wallet.example'],
+    'com.apple.developer.nfc.readersession.formats': ['TAG'],
+  })
+})

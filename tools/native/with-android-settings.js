@@ -1,0 +1,93 @@
+const { mkdirSync, writeFileSync } = require('node:fs')
+const { join } = require('node:path')
+
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+} = require('expo/config-plugins')
+
+const { ensureToolsAvailable, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest
+
+// The camera's ML Kit barcode reader uploads usage metrics through these.
+const TRANSPORT = 'com.google.android.datatransport.runtime'
+const TELEMETRY = {
+  service: [
+    `${TRANSPORT}.backends.TransportBackendDiscovery`,
+    `${TRANSPORT}.scheduling.jobscheduling.JobInfoSchedulerService`,
+  ],
+  receiver: [
+    `${TRANSPORT}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`,
+  ],
+}
+
+// From Android 12 on, allowBackup=false no longer stops a transfer between devices.
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map(domain => `    <exclude domain="${domain}" path="." />`)
+  .join('\n')
+const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`
+
+/** AsyncStorage stops at 6 MB by default, which a busy wallet's history passes. */
+const STORAGE_MEGABYTES = 512
+
+const withManifestEntries = config =>
+  withAndroidManifest(config, mod => {
+    const { manifest } = ensureToolsAvailable(mod.modResults)
+    const application = getMainApplicationOrThrow(mod.modResults)
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules'
+    const replace = (parent, tag, names, attributes) => {
+      parent[tag] = [
+        ...(parent[tag] ?? []).filter(
+          ({ $ }) => !names.includes($['android:name']),
+        ),
+        ...names.map(name => ({ $: { 'android:name': name, ...attributes } })),
+      ]
+    }
+    for (const [tag, names] of Object.entries(TELEMETRY)) {
+      replace(application, tag, names, { 'tools:node': 'remove' })
+    }
+    // Otherwise the store hides the app from phones that lack them.
+    replace(
+      manifest,
+      'uses-feature',
+      ['android.hardware.nfc', 'android.hardware.camera'],
+      { 'android:required': 'false' },
+    )
+    return mod
+  })
+
+const withExtractionRules = config =>
+  withDangerousMod(config, [
+    'android',
+    mod => {
+      const root = mod.modRequest.platformProjectRoot
+      const folder = join(root, 'app/src/main/res/xml')
+      mkdirSync(folder, { recursive: true })
+      writeFileSync(join(folder, 'data_extraction_rules.xml'), EXTRACTION_RULES)
+      return mod
+    },
+  ])
+
+const withRoomyStorage = config =>
+  withGradleProperties(config, mod => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(STORAGE_MEGABYTES),
+    )
+    return mod
+  })
+
+module.exports = config =>
+  withManifestEntries(withExtractionRules(withRoomyStorage(config)))
