@@ -33,4 +33,7 @@ transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
-module.exports = withNativeWind(config, { input: './global.css' })
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+})
