@@ -1,0 +1,64 @@
+import { sign } from '@bitcoinerlab/secp256k1'
+import type { HDKey } from '@scure/bip32'
+
+import type { Account, AddressSlot } from '../bitcoin/account'
+import { nodeAt } from '../bitcoin/master-key'
+import { AppError } from '../errors'
+import { breathe } from '../pacing'
+import {
+  digestOf,
+  finalize,
+  type InputSignature,
+  ownsInput,
+  readSignable,
+  type SignedTransaction,
+} from './signable'
+import type { Spend } from './spend'
+
+const wrongKey = () =>
+  new AppError(
+    'wrong-key',
+    'The stored keys do not belong to this wallet. Import its recovery phrase again.',
+  )
+
+/**
+ * Signs a draft's PSBT. Each step of a path costs a curve multiplication, so
+ * every node is derived once; all are wiped afterwards.
+ */
+export async function signWithMaster(
+  master: HDKey,
+  { origin }: Account,
+  spend: Spend,
+  psbt: Uint8Array,
+): Promise<SignedTransaction> {
+  if (!origin) throw wrongKey()
+  const signable = await readSignable(psbt)
+  const nodes = new Map<string, HDKey>()
+  async function keyAt({ branch, index }: AddressSlot, accountPath: string) {
+    let node = master
+    let path = ''
+    for (const step of [...accountPath.split('/').slice(1), branch, index]) {
+      path += `/${step}`
+      if (!nodes.has(path)) {
+        await breathe()
+        nodes.set(path, nodeAt(node, `m/${step}`))
+      }
+      node = nodes.get(path)!
+    }
+    return node
+  }
+  try {
+    const signatures: InputSignature[] = []
+    for (const [at, { slot }] of spend.inputs.entries()) {
+      const key = await keyAt(slot, origin.path)
+      const publicKey = key.publicKey!
+      if (!ownsInput(signable, at, publicKey)) throw wrongKey()
+      await breathe()
+      const signature = sign(digestOf(signable, at), key.privateKey!)
+      signatures.push({ publicKey, signature })
+    }
+    return await finalize(signable, signatures)
+  } finally {
+    for (const node of nodes.values()) node.wipePrivateData()
+  }
+}

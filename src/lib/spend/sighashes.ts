@@ -1,0 +1,52 @@
+import { AppError } from '../errors'
+import { breathe } from '../pacing'
+import { parsePsbt } from './psbt'
+import { digestOf, encodeSignature, readSignable } from './signable'
+
+/** One input, for a signer that signs digests and never sees the PSBT. */
+export interface Sighash {
+  digest: Uint8Array
+  /** The key that must sign. */
+  publicKey: Uint8Array
+  /** As in `m/84h/0h/0h/0/5`. */
+  path: string
+}
+
+type PsbtInput = ReturnType<typeof parsePsbt>['data']['inputs'][number]
+
+function keyOf({ bip32Derivation }: PsbtInput) {
+  const key = bip32Derivation?.[0]
+  if (key) return key
+  throw new AppError('no-fingerprint', 'This PSBT does not name its keys.')
+}
+
+/** In the order of the inputs of an exported PSBT. */
+export async function sighashesOf(psbt: Uint8Array): Promise<Sighash[]> {
+  const signable = await readSignable(psbt)
+  const sighashes: Sighash[] = []
+  for (const [at, input] of signable.psbt.data.inputs.entries()) {
+    await breathe()
+    const { pubkey, path } = keyOf(input)
+    sighashes.push({
+      digest: digestOf(signable, at),
+      publicKey: pubkey,
+      path: path.replace(/'/g, 'h'),
+    })
+  }
+  return sighashes
+}
+
+/** A reply like any signer's, from one 64-byte signature for each sighash. */
+export function addSignatures(
+  bytes: Uint8Array,
+  signatures: Uint8Array[],
+): Uint8Array {
+  const psbt = parsePsbt(bytes)
+  signatures.forEach((signature, at) => {
+    const input = psbt.data.inputs[at]!
+    input.partialSig = [
+      { pubkey: keyOf(input).pubkey, signature: encodeSignature(signature) },
+    ]
+  })
+  return psbt.toBuffer()
+}
