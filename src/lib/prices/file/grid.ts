@@ -1,0 +1,177 @@
+import { Unzip, UnzipInflate } from 'fflate'
+import Papa from 'papaparse'
+
+import { breathe } from '../../pacing'
+import { looksLikeDate } from './dates'
+import { MAX_PRICE_FILE_BYTES, priceFileError, tooLarge } from './refusals'
+
+export interface GridRow {
+  /** Counted from 1, as a spreadsheet shows it. */
+  line: number
+  /** Trimmed, and without the empty ones at the end. */
+  cells: string[]
+}
+
+const SLICE_BYTES = 8192
+const SLICE_LINES = 50
+// The comma comes late: in a file with another separator it marks decimals.
+const SEPARATORS = ['\t', ';', '|', ',', ' ']
+
+async function eachSlice(
+  bytes: Uint8Array,
+  take: (slice: Uint8Array, isLast: boolean) => void,
+) {
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    take(bytes.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= bytes.length)
+    await breathe()
+  }
+}
+
+/** The ECB and some exchanges hand out their CSV inside a zip archive. */
+async function csvInZip(archive: Uint8Array): Promise<Uint8Array[]> {
+  const parts: Uint8Array[] = []
+  let files = 0
+  let size = 0
+  let isComplete = false
+  const unzip = new Unzip(file => {
+    if (!/\.csv$/i.test(file.name) || file.name.startsWith('__MACOSX')) return
+    if (++files > 1) return
+    file.ondata = (error, part, isLast) => {
+      if (error) return
+      size += part.length
+      if (size <= MAX_PRICE_FILE_BYTES) parts.push(part)
+      isComplete = isLast
+    }
+    file.start()
+  })
+  unzip.register(UnzipInflate)
+  await eachSlice(archive, (slice, isLast) => {
+    try {
+      unzip.push(slice, isLast)
+    } catch {
+      isComplete = false
+    }
+    if (size > MAX_PRICE_FILE_BYTES) throw tooLarge()
+  })
+
+  if (files === 0)
+    throw priceFileError(
+      'This is a workbook or an archive without a CSV file. Save the prices as CSV and try again.',
+    )
+  if (files > 1)
+    throw priceFileError(
+      'This archive holds several CSV files. Unpack it and choose one.',
+    )
+  if (!isComplete)
+    throw priceFileError('This archive is damaged. Download it again.')
+  return parts
+}
+
+async function textOf(bytes: Uint8Array): Promise<string> {
+  const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3
+  const decoder = new TextDecoder()
+  let text = ''
+  for (const part of isZip ? await csvInZip(bytes) : [bytes])
+    await eachSlice(part, slice => {
+      text += decoder.decode(slice, { stream: true })
+    })
+  if (text.includes('\0'))
+    throw priceFileError(
+      'This file is not UTF-8 text. Save it as "CSV UTF-8" and try again.',
+    )
+  return text
+}
+
+function tidy(cells: readonly unknown[]): string[] {
+  const tidied = cells.map(cell =>
+    String(cell ?? '')
+      .trim()
+      // A space after the separator hides the quotes from the CSV parser.
+      .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2'),
+  )
+  while (tidied[tidied.length - 1] === '') tidied.pop()
+  return tidied
+}
+
+function splitCells(lines: readonly string[], separator: string): string[][] {
+  const text = lines.join('\n')
+  return Papa.parse<string[]>(
+    separator === ' '
+      ? text.replace(/ +/g, ' ')
+      : text.replace(/(^|[,;|\t]) +"/gm, '$1"'),
+    { delimiter: separator, newline: '\n' },
+  ).data.map(tidy)
+}
+
+/** The separator that leaves the most rows with a date and something beside it. */
+function findSeparator(lines: readonly string[]): string {
+  const sample = lines.slice(0, SLICE_LINES)
+  const scores = SEPARATORS.map(
+    separator =>
+      splitCells(sample, separator).filter(
+        cells => cells.length > 1 && cells.some(looksLikeDate),
+      ).length,
+  )
+  // Times and titles hold spaces, so a space counts only when nothing else does.
+  const best = Math.max(...scores.slice(0, -1)) || Math.max(...scores)
+  return best === 0 ? ',' : (SEPARATORS[scores.indexOf(best)] ?? ',')
+}
+
+async function csvRows(text: string): Promise<string[][]> {
+  const lines = text.replace(/\r+\n?/g, '\n').split('\n')
+  const separator = findSeparator(lines)
+  const rows: string[][] = []
+  let slice: string[] = []
+  let quotes = 0
+  for (const [index, line] of lines.entries()) {
+    slice.push(line)
+    quotes += line.split('"').length - 1
+    const isFull = slice.length >= SLICE_LINES && quotes % 2 === 0
+    if (!isFull && index < lines.length - 1) continue
+    for (const row of splitCells(slice, separator)) rows.push(row)
+    slice = []
+    await breathe()
+  }
+  return rows
+}
+
+/** The first list of lists or of objects, wherever an exchange's reply nests it. */
+function firstList(value: unknown, depth = 0): object[] | undefined {
+  if (typeof value !== 'object' || value === null || depth > 4) return undefined
+  if (Array.isArray(value))
+    return value.length > 0 &&
+      value.every(row => row && typeof row === 'object')
+      ? value
+      : undefined
+  return Object.values(value)
+    .map(inner => firstList(inner, depth + 1))
+    .find(Boolean)
+}
+
+function jsonRows(text: string): string[][] {
+  let list: object[] | undefined
+  try {
+    list = firstList(JSON.parse(text))
+  } catch {
+    throw priceFileError('This JSON file is damaged. Download it again.')
+  }
+  if (!list?.[0]) return []
+  if (Array.isArray(list[0])) return list.map(row => tidy(Object.values(row)))
+  const names = Object.keys(list[0])
+  const cellsOf = (row: object) => names.map(name => Reflect.get(row, name))
+  return [names, ...list.map(row => tidy(cellsOf(row)))]
+}
+
+/** The cells of a CSV, zipped CSV or JSON file, without its empty rows. */
+export async function readGrid(bytes: Uint8Array): Promise<GridRow[]> {
+  if (bytes.length > MAX_PRICE_FILE_BYTES) throw tooLarge()
+  const text = await textOf(bytes)
+  if (/^\s*</.test(text))
+    throw priceFileError(
+      'This is a web page or an XML file. Download the prices as CSV instead.',
+    )
+  const isJson = /^\s*(\{|\[\s*[[{])/.test(text)
+  return (isJson ? jsonRows(text) : await csvRows(text))
+    .map((cells, index) => ({ line: index + 1, cells }))
+    .filter(row => row.cells.length > 0)
+}

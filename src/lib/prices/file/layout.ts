@@ -1,0 +1,174 @@
+import { isFiatCode, type FiatCode } from '../currencies'
+import { looksLikeDate, readSerialDate } from './dates'
+import type { GridRow } from './grid'
+import { isBlank, looksLikeNumber } from './numbers'
+import { notPrices, priceFileError } from './refusals'
+
+/** Where a file keeps what. */
+export interface Layout {
+  /** The lines above the headings. */
+  titles: string[]
+  /** Empty when the file has none. */
+  headings: string[]
+  rows: GridRow[]
+  dateColumn: number
+  /** The columns with figures, dates aside. */
+  numberColumns: number[]
+}
+
+const MAX_TITLE_ROWS = 40
+const MAX_COLUMNS = 100
+const DATE_HEADING = /date|datum|fecha|^data$|day|^tag$|time|zeit|unix|snapped/i
+/** These date the download or a moment within the candle, not the candle. */
+const OTHER_TIME = /fetch|updat|creat|retriev|export|high|low|clos|end/i
+/** The best first. */
+const PRICE_HEADINGS = [
+  /^(?!.*adj).*(clos|schluss|cl[oô]ture|cierre|chiusura|fechamento|slot)/i,
+  /clos|last|zuletzt|dernier|[uú]ltimo/i,
+  /price|preis|kurs|prix|cours|precio|prezzo|pre[cç]o|prijs|koers/i,
+  /btc|xbt|bitcoin|rate|value/i,
+]
+const NOT_A_PRICE = /vol|cap|change|%|time|supply|count|amount|fee|prev|open/i
+const CURRENCY_SIGNS: [string, FiatCode][] = [
+  ['US$', 'USD'],
+  ['R$', 'BRL'],
+  ['€', 'EUR'],
+  ['£', 'GBP'],
+  ['₹', 'INR'],
+  ['₩', 'KRW'],
+]
+
+function datedColumns(cells: string[], headings: string[]): number[] {
+  return cells.flatMap((cell, at) => {
+    const isSerial =
+      DATE_HEADING.test(headings[at] ?? '') && 'ymd' in readSerialDate(cell)
+    return isSerial || looksLikeDate(cell) ? [at] : []
+  })
+}
+
+const isFigure = (cell: string) => looksLikeNumber(cell) || isBlank(cell)
+const isHeadingRow = ({ cells }: GridRow) =>
+  cells.length > 1 && !cells.some(looksLikeNumber) && !cells.some(looksLikeDate)
+
+export function findLayout(grid: GridRow[]): Layout {
+  let headingsAt = -1
+  for (const [at, row] of grid.slice(0, MAX_TITLE_ROWS).entries()) {
+    if (row.cells.length > MAX_COLUMNS) break
+    const headings = grid[headingsAt]?.cells ?? []
+    const dated = datedColumns(row.cells, headings)
+    const hasFigure = row.cells.some(
+      (cell, column) => cell && !dated.includes(column) && isFigure(cell),
+    )
+    if (dated.length === 0 || !hasFigure) {
+      // A line of units or tickers may follow the headings.
+      const isBetter =
+        !headings.some(isPriceHeading) || row.cells.some(isPriceHeading)
+      if (isHeadingRow(row) && isBetter) headingsAt = at
+      continue
+    }
+
+    const rank = (column: number) => {
+      const heading = headings[column] ?? ''
+      return OTHER_TIME.test(heading) ? 2 : DATE_HEADING.test(heading) ? 0 : 1
+    }
+    const [dateColumn = 0] = [...dated].sort(
+      (a, b) => rank(a) - rank(b) || a - b,
+    )
+    // Dated lines above the first figure are days without one.
+    let start = at
+    while (looksLikeDate(grid[start - 1]?.cells[dateColumn] ?? '')) {
+      if (headingsAt < 0 || start - 1 === headingsAt) break
+      start--
+    }
+    const rows = grid.slice(start)
+    const sample = [...rows.slice(0, 10), ...rows.slice(-10)]
+    const width = Math.max(headings.length, row.cells.length)
+    return {
+      titles: grid
+        .slice(0, start)
+        .filter((_, index) => index !== headingsAt)
+        .map(({ cells }) => cells.join(' ')),
+      headings,
+      rows,
+      dateColumn,
+      numberColumns: Array.from(
+        { length: width },
+        (_, column) => column,
+      ).filter(
+        column =>
+          column !== dateColumn &&
+          (isPriceHeading(headings[column] ?? '') ||
+            currencyOfHeading(headings[column] ?? '') ||
+            sample.some(({ cells }) => looksLikeNumber(cells[column] ?? ''))),
+      ),
+    }
+  }
+  throw notPrices()
+}
+
+const isPriceHeading = (heading: string) =>
+  !NOT_A_PRICE.test(heading) &&
+  PRICE_HEADINGS.some(pattern => pattern.test(heading))
+
+/** A heading that is nothing but a currency, as in the ECB's files. */
+export function currencyOfHeading(heading: string): FiatCode | null {
+  const code =
+    /EXR\.D\.(\w{3})\.EUR/.exec(heading)?.[1] ?? heading.toUpperCase()
+  return isFiatCode(code) ? code : null
+}
+
+/** The columns that may hold the day's price. More than one is a question for the user. */
+export function priceColumns(layout: Layout): number[] {
+  const { headings, numberColumns, dateColumn } = layout
+  if (headings.length === 0) {
+    // Kraken, Binance and Coinbase all put the close fifth, after the time.
+    const isCandle =
+      dateColumn === 0 && [1, 2, 3, 4].every(at => numberColumns.includes(at))
+    return isCandle ? [4] : numberColumns
+  }
+  const usable = numberColumns.filter(
+    column => !NOT_A_PRICE.test(headings[column] ?? ''),
+  )
+  for (const pattern of PRICE_HEADINGS) {
+    const named = usable.filter(column => pattern.test(headings[column] ?? ''))
+    if (named.length > 0) return named
+  }
+  if (usable.length === 0)
+    throw priceFileError(
+      'No column holds a closing price. Name the right one "Close" or "Price".',
+    )
+  return usable
+}
+
+/** The one currency that a text names, as a code, in a pair such as XBTEUR, or by its sign. */
+export function currencyIn(text: string): FiatCode | null {
+  const words = text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toUpperCase()
+    .split(/[^A-Z]+/)
+    .map(word => word.replace(/^.*(BTC|XBT)Z?/, '').replace(/^USD[TC]$/, 'USD'))
+  // These are also words, and count only in capitals.
+  const isWord = (code: string) =>
+    /TRY|RON|PHP|CAD/.test(code) &&
+    !text.includes(code) &&
+    !new RegExp(`(btc|xbt).?${code}`, 'i').test(text)
+  const codes = new Set([
+    ...words.filter(isFiatCode).filter(code => !isWord(code)),
+    ...CURRENCY_SIGNS.filter(([sign]) => text.includes(sign)).map(
+      ([, code]) => code,
+    ),
+  ])
+  return codes.size === 1 ? ([...codes][0] ?? null) : null
+}
+
+/** Whether a text names a trading pair, such as ETH/USD, that is not bitcoin's. */
+export function namesOtherAsset(text: string): boolean {
+  const base = /^([A-Z]{3,5}?)[-/_]?(USD[TC]?|EUR|GBP)(?![A-Z])/i.exec(
+    text,
+  )?.[1]
+  return (
+    base !== undefined &&
+    !/BTC|XBT|^(PRICE|CLOSE|LAST|RATE|VALUE|DAILY|KURS|PREIS)/i.test(base) &&
+    (base === base.toUpperCase() || /^(eth|ltc|xrp|sol|bch|doge)$/i.test(base))
+  )
+}

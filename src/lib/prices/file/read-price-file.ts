@@ -1,0 +1,221 @@
+import type { PickedFile } from '../../files'
+import { breathe } from '../../pacing'
+import { FIAT_CODES, FIAT_NAMES, type FiatCode } from '../currencies'
+import { dayOf, FIRST_BITCOIN_DAY, formatDay, type Day } from '../day'
+import type { PriceTable } from '../price-source'
+import type { Decimal } from '../ratio'
+import { packSeries } from '../series'
+import { readGrid } from './grid'
+import {
+  currencyIn,
+  currencyOfHeading,
+  findLayout,
+  namesOtherAsset,
+  priceColumns,
+  type Layout,
+} from './layout'
+import { isBlank, readNumber, type DecimalMark } from './numbers'
+import { ask, Unanswered, type Answers, type Question } from './questions'
+import { badCell, priceFileError } from './refusals'
+import { datedRows, decimalMarkOf, type DatedRow } from './rows'
+
+/** What a file holds, for the user to look at before it is saved. */
+export interface PriceReading {
+  part: keyof PriceTable
+  table: PriceTable
+  /** The heading of the price column, if the file has one. */
+  column: string | null
+  days: number
+  first: Day
+  last: Day
+  /** Lines without a figure, and lines of text among the figures. */
+  skipped: number
+  /** Lines dated before bitcoin or after today. */
+  outOfRange: number
+}
+
+interface Column {
+  at: number
+  fiatCode: FiatCode
+}
+
+/** A euro has always cost about a dollar, and since 2011 a bitcoin has not. */
+function holdsEuroRates(columns: Column[], rows: DatedRow[]): boolean {
+  const dollar = columns.find(column => column.fiatCode === 'USD')
+  return (
+    dollar !== undefined &&
+    rows.every(({ cells }) => {
+      const cell = cells[dollar.at] ?? ''
+      return isBlank(cell) || /^[01]([.,]\d+)?$/.test(cell)
+    })
+  )
+}
+
+function chooseColumn(layout: Layout, answers: Answers): number {
+  const candidates = priceColumns(layout)
+  const [only] = candidates
+  if (only !== undefined && candidates.length === 1) return only
+  const options = candidates.map(at => ({
+    value: String(at + 1),
+    label: `${layout.headings[at] || `Column ${at + 1}`}: ${layout.rows[0]?.cells[at] ?? ''}`,
+  }))
+  const text = 'Which column holds the price of one bitcoin?'
+  return Number(ask(answers, { topic: 'column', text, options })) - 1
+}
+
+/** The one pair or currency that the rows name, as in a column of `BTC/EUR`. */
+function labelOfRows({ headings }: Layout, rows: DatedRow[]): string {
+  const labels = headings.flatMap((heading, at) => {
+    if (!/^(symbol|pair|ticker|market|currency|währung)$/i.test(heading))
+      return []
+    const label = rows[0]?.cells[at] ?? ''
+    const other = rows.find(({ cells }) => cells[at] && cells[at] !== label)
+    if (other)
+      throw badCell(
+        other.line,
+        other.cells[at] ?? '',
+        'differs from the lines above. Keep one currency pair in a file.',
+      )
+    return [label]
+  })
+  return labels.join(' ')
+}
+
+function btcColumn(
+  fileName: string,
+  layout: Layout,
+  rows: DatedRow[],
+  answers: Answers,
+): Column {
+  const at = chooseColumn(layout, answers)
+  const clues = [
+    layout.headings[at] ?? '',
+    labelOfRows(layout, rows),
+    rows[0]?.cells[at] ?? '',
+    layout.titles.join(' '),
+    fileName,
+  ]
+  if (clues.some(namesOtherAsset))
+    throw priceFileError('These are not prices of bitcoin. Choose a BTC file.')
+  const fiatCode =
+    clues.map(currencyIn).find(Boolean) ??
+    ask(answers, {
+      topic: 'currency',
+      text: 'Which currency are these prices in?',
+      options: FIAT_CODES.map(value => ({
+        value,
+        label: `${value} · ${FIAT_NAMES[value]}`,
+      })),
+    })
+  return { at, fiatCode }
+}
+
+/** One figure a day: of several, the latest. */
+async function dailyFigures(rows: DatedRow[], at: number, mark: DecimalMark) {
+  const latest = new Map<Day, DatedRow>()
+  const figures = new Map<Day, Decimal>()
+  for (const row of rows) {
+    const pause = breathe()
+    if (pause) await pause
+    const cell = row.cells[at] ?? ''
+    if (isBlank(cell)) continue
+    const value = readNumber(cell, mark)
+    if (!value)
+      throw badCell(
+        row.line,
+        cell,
+        `is not a price written like 1234${mark}56. Correct or remove that line.`,
+      )
+    const day = dayOf(row.time)
+    const rival = latest.get(day)
+    if (rival?.time === row.time && Number(figures.get(day)) !== Number(value))
+      throw priceFileError(
+        `Lines ${rival.line} and ${row.line} give different figures for ${formatDay(day)}. Remove one of them.`,
+      )
+    if (rival && rival.time > row.time) continue
+    latest.set(day, row)
+    figures.set(day, value)
+  }
+  return figures
+}
+
+async function read(
+  file: PickedFile,
+  answers: Answers,
+  now: Day,
+): Promise<PriceReading> {
+  const layout = findLayout(await readGrid(file.bytes))
+  const dated = await datedRows(layout, answers, now)
+  const rows = dated.filter(
+    ({ time }) => dayOf(time) >= FIRST_BITCOIN_DAY && dayOf(time) <= now,
+  )
+  if (rows.length === 0)
+    throw priceFileError('No date in this file lies between 2009 and today.')
+
+  const byCurrency = layout.numberColumns.flatMap(at => {
+    const fiatCode = currencyOfHeading(layout.headings[at] ?? '')
+    return fiatCode ? [{ at, fiatCode }] : []
+  })
+  const part = holdsEuroRates(byCurrency, rows) ? 'perEur' : 'btc'
+  if (
+    part === 'perEur' &&
+    byCurrency.some(({ fiatCode }) => fiatCode === 'EUR')
+  )
+    throw priceFileError(
+      "Exchange rates must be for one euro, as in the ECB's files, with no EUR column.",
+    )
+  const columns =
+    byCurrency.length > 0
+      ? byCurrency
+      : [btcColumn(file.name, layout, rows, answers)]
+  const positions = columns.map(({ at }) => at)
+  const mark = await decimalMarkOf(rows, positions, answers)
+
+  const table: PriceTable = { btc: {}, perEur: {} }
+  const days = new Set<Day>()
+  for (const { at, fiatCode } of columns) {
+    const figures = await dailyFigures(rows, at, mark)
+    if (figures.size === 0) continue
+    if (table[part][fiatCode])
+      throw priceFileError(`Two columns are named ${fiatCode}. Remove one.`)
+    table[part][fiatCode] = packSeries(figures)
+    figures.forEach((_, day) => days.add(day))
+  }
+  if (days.size === 0)
+    throw priceFileError('Every price in this file is empty.')
+
+  const series = Object.values(table[part])
+  const blank = rows.filter(({ cells }) =>
+    positions.every(at => isBlank(cells[at] ?? '')),
+  )
+  return {
+    part,
+    table,
+    column:
+      byCurrency.length > 0
+        ? null
+        : (layout.headings[positions[0] ?? 0] ?? null),
+    days: days.size,
+    first: Math.min(...series.map(({ first }) => first)),
+    last: Math.max(...series.map(({ last }) => last)),
+    skipped: layout.rows.length - dated.length + blank.length,
+    outOfRange: dated.length - rows.length,
+  }
+}
+
+/**
+ * Reads bitcoin prices or the ECB's exchange rates. Where the file leaves
+ * something open, the result is a question: call again with its answer added.
+ */
+export async function readPriceFile(
+  file: PickedFile,
+  answers: Answers,
+  now: Day,
+): Promise<{ reading: PriceReading } | { question: Question }> {
+  try {
+    return { reading: await read(file, answers, now) }
+  } catch (error) {
+    if (error instanceof Unanswered) return { question: error.question }
+    throw error
+  }
+}

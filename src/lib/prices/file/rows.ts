@@ -1,0 +1,123 @@
+import { format, parseISO } from 'date-fns'
+
+import { breathe } from '../../pacing'
+import { dayOf, formatDay, type Day } from '../day'
+import {
+  DATE_ORDERS,
+  readDate,
+  readSerialDate,
+  type DateOrder,
+  type DateReadings,
+} from './dates'
+import type { GridRow } from './grid'
+import type { Layout } from './layout'
+import { provenMark, readNumber, type DecimalMark } from './numbers'
+import { ask, type Answers } from './questions'
+import { badCell, priceFileError } from './refusals'
+
+export interface DatedRow extends GridRow {
+  /** Unix seconds. */
+  time: number
+}
+
+type ReadRow = GridRow & { readings: DateReadings }
+
+/** Totals, sources and repeated headings: text where a date would start. */
+const REMARK = /^(?![a-zà-ü]{3,9}\.?[ \-/]\d\d?\b)\D/i
+
+function chooseOrder(
+  rows: ReadRow[],
+  orders: DateOrder[],
+  dateColumn: number,
+  answers: Answers,
+): DateOrder {
+  const [first = 'ymd'] = orders
+  const open = rows.find(({ readings }) =>
+    orders.some(order => readings[order] !== readings[first]),
+  )
+  if (!open) return first
+  return ask(answers, {
+    topic: 'date-order',
+    text: `Which day is ${open.cells[dateColumn]}, on line ${open.line}?`,
+    options: orders.map(value => ({
+      value,
+      label: format(
+        parseISO(formatDay(dayOf(open.readings[value] ?? 0))),
+        'd MMMM yyyy',
+      ),
+    })),
+  })
+}
+
+/** The rows that carry a date, all read in the one order that fits the whole file. */
+export async function datedRows(
+  { rows, dateColumn, headings }: Layout,
+  answers: Answers,
+  now: Day,
+): Promise<DatedRow[]> {
+  const read: ReadRow[] = []
+  let orders: DateOrder[] = [...DATE_ORDERS]
+  for (const row of rows) {
+    await breathe()
+    const cell = row.cells[dateColumn] ?? ''
+    const readings = { ...readSerialDate(cell), ...readDate(cell, now) }
+    if (Object.keys(readings).length === 0) {
+      const isRemark = cell === '' || REMARK.test(cell)
+      if (isRemark) continue
+      throw badCell(row.line, cell, 'is not a date. Write it like 2026-01-31.')
+    }
+    // Unquoted commas inside numbers would shift every later column.
+    const width = headings.length || (rows[0]?.cells.length ?? 0)
+    if (row.cells.length > width && (headings.length > 0 || width <= 3))
+      throw priceFileError(
+        `Line ${row.line} has ${row.cells.length} values where ${width} are expected. Put numbers that hold a comma in quotes.`,
+      )
+    orders = orders.filter(order => order in readings)
+    if (orders.length === 0)
+      throw badCell(
+        row.line,
+        cell,
+        'has day and month in another order than the lines above.',
+      )
+    read.push({ ...row, readings })
+  }
+  const order = chooseOrder(read, orders, dateColumn, answers)
+  return read.map(({ line, cells, readings }) => ({
+    line,
+    cells,
+    time: readings[order] ?? 0,
+  }))
+}
+
+/** Any figure that only one mark can read settles it for the whole file. */
+export async function decimalMarkOf(
+  rows: DatedRow[],
+  columns: number[],
+  answers: Answers,
+): Promise<DecimalMark> {
+  let open: { line: number; cell: string } | undefined
+  for (const { line, cells } of rows) {
+    await breathe()
+    for (const at of columns) {
+      const cell = cells[at] ?? ''
+      const mark = provenMark(cell)
+      if (mark) return mark
+      if (readNumber(cell, '.') !== readNumber(cell, ','))
+        open ??= { line, cell }
+    }
+  }
+  if (!open) return '.'
+  const { line, cell } = open
+  const marks: DecimalMark[] = ['.', ',']
+  return ask(answers, {
+    topic: 'decimal-mark',
+    text: `What does ${cell} mean, on line ${line}?`,
+    options: marks.map(value => {
+      const [whole, decimals] = (readNumber(cell, value) ?? '').split('.')
+      return {
+        value,
+        label: decimals ? `${whole} and ${decimals} thousandths` : `${whole}`,
+      }
+    }),
+  })
+}
