@@ -1,0 +1,77 @@
+import { breathe } from '../pacing'
+import type { WalletTx } from '../wallet/view'
+import type { TaxWallet } from './tax-wallet'
+
+/** One wallet's sight of a transaction. */
+export interface Part {
+  wallet: TaxWallet
+  tx: WalletTx
+}
+
+export interface ConfirmedTx {
+  txid: string
+  height: number
+  /** The block's, in Unix seconds. */
+  time: number
+  /** Every wallet of the owner that it touches. */
+  parts: Part[]
+}
+
+/** A transaction that one wallet saw confirmed is confirmed for one that synced earlier. */
+async function confirmedByTxid(wallets: readonly TaxWallet[]) {
+  const confirmed = new Map<string, ConfirmedTx>()
+  for (const { history } of wallets)
+    for (const { txid, status } of history) {
+      await breathe()
+      if (status.state !== 'confirmed') continue
+      const { height, blockTime: time } = status
+      confirmed.set(txid, { txid, height, time, parts: [] })
+    }
+  for (const wallet of wallets)
+    for (const tx of wallet.history) {
+      await breathe()
+      confirmed.get(tx.txid)?.parts.push({ wallet, tx })
+    }
+  return confirmed
+}
+
+const parentsOf = ({ parts }: ConfirmedTx) =>
+  (parts[0]?.tx.inputs ?? []).map(({ outpoint }) => outpoint.slice(0, 64))
+
+/**
+ * By block, then parents before children, then by txid. Block times can run
+ * backwards, and ordering by them could spend a coin before it arrives.
+ */
+export async function inChainOrder(
+  wallets: readonly TaxWallet[],
+): Promise<ConfirmedTx[]> {
+  const waiting = await confirmedByTxid(wallets)
+  const blocks = new Map<number, string[]>()
+  for (const { txid, height } of waiting.values()) {
+    await breathe()
+    const block = blocks.get(height)
+    if (block) block.push(txid)
+    else blocks.set(height, [txid])
+  }
+
+  const ordered: ConfirmedTx[] = []
+  for (const height of Uint32Array.from(blocks.keys()).sort()) {
+    await breathe()
+    const stack: (string | ConfirmedTx)[] = (blocks.get(height) ?? [])
+      .sort()
+      .reverse()
+    for (let next = stack.pop(); next; next = stack.pop()) {
+      await breathe()
+      if (typeof next !== 'string') {
+        ordered.push(next)
+        continue
+      }
+      const tx = waiting.get(next)
+      if (tx?.height !== height) continue
+      waiting.delete(next)
+      stack.push(tx)
+      for (const parent of parentsOf(tx).reverse()) stack.push(parent)
+    }
+  }
+  return ordered
+}

@@ -1,0 +1,62 @@
+import type { Ratio } from '../prices/ratio'
+
+/** Coins that were acquired together, and what they cost. */
+export interface Lot {
+  txid: string
+  /** Unix seconds. */
+  time: number
+  /** Its place in the chain's order, which settles equal times. */
+  sequence: number
+  sats: number
+  /** Null when the price is missing. */
+  perBtc: Ratio | null
+  basis: 'market' | 'entered'
+  costSource: string
+}
+
+const isOlder = (a: Lot, b: Lot) =>
+  (a.time - b.time || a.sequence - b.sequence) < 0
+
+/**
+ * A wallet's lots, oldest first. It is a heap, because transfers and entered
+ * dates bring in lots that are older than those already there.
+ */
+export class LotQueue {
+  private readonly heap: Lot[] = []
+
+  add(lot: Lot): void {
+    let at = this.heap.length
+    while (at > 0) {
+      const parent = this.heap[(at - 1) >> 1]
+      if (!parent || !isOlder(lot, parent)) break
+      this.heap[at] = parent
+      at = (at - 1) >> 1
+    }
+    this.heap[at] = lot
+  }
+
+  /** Removes up to `sats` from the oldest lot. Null when none is left. */
+  take(sats: number): Lot | null {
+    const [oldest] = this.heap
+    if (!oldest) return null
+    if (oldest.sats > sats) {
+      this.heap[0] = { ...oldest, sats: oldest.sats - sats }
+      return { ...oldest, sats }
+    }
+    const last = this.heap.pop()
+    if (last && this.heap.length > 0) this.sink(last)
+    return oldest
+  }
+
+  private sink(lot: Lot): void {
+    let at = 0
+    for (;;) {
+      const [left, right] = [this.heap[2 * at + 1], this.heap[2 * at + 2]]
+      const child = left && right && isOlder(right, left) ? right : left
+      if (!child || !isOlder(child, lot)) break
+      this.heap[at] = child
+      at = 2 * at + (child === left ? 1 : 2)
+    }
+    this.heap[at] = lot
+  }
+}

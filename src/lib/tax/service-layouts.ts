@@ -1,0 +1,81 @@
+import { formatBtc } from '../money/format'
+import { breathe } from '../pacing'
+import type { FiatCode } from '../prices/currencies'
+import { formatUtcTime } from '../prices/day'
+import { formatCents, type Cents } from '../prices/quote'
+import { asText, type Columns } from './csv'
+import { isIncoming, type Entry } from './entries'
+import type { Report } from './report'
+
+/** A line for a tax service, which takes a whole file as one wallet. */
+interface ServiceRow {
+  entry: Entry
+  received: number
+  sent: number
+  fee: number
+  worth: Cents | null
+  tag: string
+}
+
+const quantity = (sats: number) => (sats > 0 ? formatBtc(sats) : '')
+const currency = (sats: number) => (sats > 0 ? 'BTC' : '')
+
+/** With all wallets in one file, a move between two of them leaves only its fee. */
+export async function serviceRows({
+  request,
+  transactions,
+}: Report): Promise<ServiceRow[]> {
+  const rows: ServiceRow[] = []
+  for (const { entry, amount, fee } of transactions) {
+    await breathe()
+    const isInternal = entry.isBetweenWallets && request.walletId === null
+    const sats = isInternal ? 0 : entry.amountSats
+    const [received, sent] = isIncoming(entry.type) ? [sats, 0] : [0, sats]
+    const row = { entry, received, sent, fee: 0, worth: amount, tag: '' }
+    if (request.layout === 'cointracker')
+      rows.push({ ...row, sent: sent + entry.feeSats, fee: entry.feeSats })
+    // Koinly is reported to ignore a fee column in the amount's own currency.
+    else
+      rows.push(row, {
+        ...row,
+        received: 0,
+        sent: entry.feeSats,
+        worth: fee,
+        tag: 'cost',
+      })
+  }
+  return rows.filter(({ received, sent }) => received + sent > 0)
+}
+
+export const koinlyColumns = (code: FiatCode): Columns<ServiceRow> => [
+  ['Date', ({ entry }) => formatUtcTime(entry.time).replace(/T(.*)Z/, ' $1')],
+  ['Sent Amount', ({ sent }) => quantity(sent)],
+  ['Sent Currency', ({ sent }) => currency(sent)],
+  ['Received Amount', ({ received }) => quantity(received)],
+  ['Received Currency', ({ received }) => currency(received)],
+  ['Fee Amount', () => ''],
+  ['Fee Currency', () => ''],
+  ['Net Worth Amount', ({ worth }) => (worth ? formatCents(worth) : '')],
+  ['Net Worth Currency', ({ worth }) => (worth ? code : '')],
+  ['Tag', ({ tag }) => tag],
+  ['Description', ({ entry }) => asText(entry.label)],
+  ['TxHash', ({ entry }) => entry.txid],
+]
+
+export const coinTrackerColumns: Columns<ServiceRow> = [
+  [
+    'Date',
+    ({ entry }) =>
+      formatUtcTime(entry.time).replace(
+        /(\d+)-(\d+)-(\d+)T(.*)Z/,
+        '$2/$3/$1 $4',
+      ),
+  ],
+  ['Received Quantity', ({ received }) => quantity(received)],
+  ['Received Currency', ({ received }) => currency(received)],
+  ['Sent Quantity', ({ sent }) => quantity(sent)],
+  ['Sent Currency', ({ sent }) => currency(sent)],
+  ['Fee Amount', ({ fee }) => quantity(fee)],
+  ['Fee Currency', ({ fee }) => currency(fee)],
+  ['Tag', ({ tag }) => tag],
+]
