@@ -76,5 +76,7 @@ export interface WalletView {
   byTxid: ReadonlyMap<string, WalletTx>
   /** For each branch, the indexes that have history or whose history could not be read. */
   usedIndexes: readonly [ReadonlySet<number>, ReadonlySet<number>]
+  /** For a slot that this view names. It is stored, so it costs nothing. */
+  addressOf(slot: AddressSlot): string
   rawTransaction(txid: string): Uint8Array | undefined
 }

@@ -1,0 +1,70 @@
+import { type AddressSlot, CHANGE, RECEIVE } from '../bitcoin/account'
+import type { FactsView } from './build-view'
+import { each } from './each'
+import type { Facts } from './facts'
+import { lastUsedIndex } from './unused-index'
+
+const OPEN_ADDRESSES = 20
+
+/** A wallet's known addresses, by how much a change at each would matter. */
+export interface SyncPlan {
+  /** Unused addresses that a payer may hold: those last shown, and the next. */
+  open: AddressSlot[]
+  /** The balance rests on these: they hold coins, or a transaction that may still move. */
+  loadBearing: AddressSlot[]
+  /** Never read, or not read at the last attempt. */
+  unread: AddressSlot[]
+  quiet: AddressSlot[]
+}
+
+export async function planSync(
+  facts: Facts,
+  view: FactsView,
+  lastRevealed: number,
+): Promise<SyncPlan> {
+  const bearing = [new Set<number>(), new Set<number>()] as const
+  const bear = ({ branch, index }: AddressSlot) => bearing[branch].add(index)
+  await each(view.coins, ({ slot }) => bear(slot))
+  await each(view.unlisted, bear)
+  await each(view.history, ({ status, inputs, outputs }) => {
+    if (status.state !== 'pending') return
+    for (const { own } of inputs) if (own) bear(own.slot)
+    for (const { slot } of outputs) if (slot) bear(slot)
+  })
+
+  const next = lastUsedIndex(view, RECEIVE) + 1
+  const open = new Set([next])
+  for (let index = lastRevealed; index >= 0; index--) {
+    if (open.size === OPEN_ADDRESSES) break
+    if (!view.usedIndexes[RECEIVE].has(index)) open.add(index)
+  }
+
+  const plan: SyncPlan = { open: [], loadBearing: [], unread: [], quiet: [] }
+  for (const branch of [RECEIVE, CHANGE] as const) {
+    await each(facts.addresses[branch].entries(), ([index, address]) => {
+      const { reading, trouble } = address
+      const slot = { branch, index }
+      if (bearing[branch].has(index) || reading?.unsettledAt) {
+        plan.loadBearing.push(slot)
+      } else if (branch === RECEIVE && open.has(index)) plan.open.push(slot)
+      else if (!reading || trouble) plan.unread.push(slot)
+      else plan.quiet.push(slot)
+    })
+  }
+  return plan
+}
+
+/** The next `count` quiet addresses, going round. */
+export function takeSweep(
+  facts: Facts,
+  quiet: AddressSlot[],
+  count: number,
+): AddressSlot[] {
+  if (count >= quiet.length) return quiet
+  const start = facts.sweepCursor % quiet.length
+  facts.sweepCursor = start + count
+  return Array.from(
+    { length: count },
+    (_, at) => quiet[(start + at) % quiet.length]!,
+  )
+}
