@@ -106,15 +106,33 @@ export function standingsOf(
   })
 }
 
-/** The drafts that hold their coins and change address. */
-export function reservingDrafts(
-  drafts: readonly Draft[],
-  view: WalletView,
-): OpenDraft[] {
-  const open = drafts.filter(isOpen)
-  const standings = standingsOf(open, view)
-  return open.filter((_, at) => standings[at]!.kind === 'open')
-}
-
 export const outpointsOf = (drafts: readonly Draft[]): Set<Outpoint> =>
   new Set(drafts.flatMap(({ spend }) => spend.inputs.map(i => i.outpoint)))
+
+export interface ListedDraft {
+  draft: OpenDraft
+  isOutdated: boolean
+}
+
+/** Those not sent yet, newest first. Until the view has loaded, none counts as outdated. */
+export function listDrafts(
+  drafts: readonly Draft[],
+  view: WalletView | null,
+): ListedDraft[] {
+  const open = drafts.filter(isOpen)
+  const standings = view ? standingsOf(open, view) : []
+  return open
+    .map((draft, at) => ({ draft, kind: standings[at]?.kind }))
+    .filter(({ kind }) => kind !== 'sent')
+    .map(({ draft, kind }) => ({ draft, isOutdated: kind === 'outdated' }))
+    .reverse()
+}
+
+/** The drafts that hold their coins and change address. */
+export const reservingDrafts = (
+  drafts: readonly Draft[],
+  view: WalletView | null,
+): OpenDraft[] =>
+  listDrafts(drafts, view).flatMap(({ draft, isOutdated }) =>
+    isOutdated ? [] : [draft],
+  )

@@ -44,3 +44,12 @@ export const changeOf = (spend: Spend): SpendOutput | undefined =>
 
 export const txidOfOutpoint = (outpoint: string): string =>
   outpoint.slice(0, 64)
+
+/** What it pays; or, where it pays nobody, what comes back. */
+export function amountOf(spend: Spend): number {
+  const payments = paymentsOf(spend)
+  return sumSats(payments.length > 0 ? payments : spend.outputs)
+}
+
+export const shortOutpoint = (outpoint: string): string =>
+  `${outpoint.slice(0, 8)}…${outpoint.slice(60)}`

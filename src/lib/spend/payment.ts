@@ -1,0 +1,108 @@
+import type { AddressSlot } from '../bitcoin/account'
+import { AppError } from '../errors'
+import type { Coin, Outpoint } from '../wallet/view'
+import {
+  fund,
+  inputFeeAt,
+  type SpendContext,
+  sweep,
+  tooManyCoins,
+} from './compose'
+import { checkFeeRate, DUST_LIMIT } from './fees'
+import { type Funds, type Hold, poolsOf } from './funds'
+import { type Spend, sumSats, txidOfOutpoint } from './spend'
+import { hasRoomAfter } from './unconfirmed'
+
+export interface PaymentRequest {
+  /** `slot` is set when the address is this wallet's own. */
+  recipient: { script: string; slot: AddressSlot | null }
+  sats: number | 'max'
+  rate: number
+  /** Picked by hand. If there are any, all are spent and no others are added. */
+  chosen: readonly Outpoint[]
+  /** The coins of an earlier try. Spending them again means that only one of the two can be paid. */
+  retried: readonly Outpoint[]
+}
+
+const HOLD_MESSAGES: Record<Exclude<Hold, 'frozen'>, string> = {
+  reserved:
+    'A chosen coin is reserved by a payment that is not sent yet. Discard that payment, or choose other coins.',
+  immature:
+    'A chosen coin is a mining reward, which needs 100 confirmations before it can be spent.',
+  waiting:
+    'A chosen coin cannot be spent until it confirms. Wait for a block, or choose other coins.',
+}
+
+export function checkDust(sats: number): number {
+  if (sats >= DUST_LIMIT) return sats
+  throw new AppError(
+    'dust',
+    `This is under the dust limit. Send at least ${DUST_LIMIT} sats.`,
+  )
+}
+
+function coinsNamed({ view, held }: Funds, outpoints: Set<Outpoint>): Coin[] {
+  const coins = view.coins.filter(coin => outpoints.has(coin.outpoint))
+  if (coins.length < outpoints.size) {
+    throw new AppError(
+      'coin-gone',
+      'A chosen coin is no longer in this wallet. Choose the coins again.',
+    )
+  }
+  for (const { outpoint } of coins) {
+    const hold = held.get(outpoint)
+    if (hold && hold !== 'frozen') throw new AppError(hold, HOLD_MESSAGES[hold])
+  }
+  return coins
+}
+
+/** One payment to one address. Throws an `AppError` that names what stands in its way. */
+export async function planPayment(
+  context: SpendContext,
+  { recipient, sats, rate, chosen, retried }: PaymentRequest,
+): Promise<Spend> {
+  const { funds, addressType } = context
+  const pricing = { rate: checkFeeRate(rate) }
+  const named = new Set([...chosen, ...retried])
+  const required = coinsNamed(funds, named)
+  const others =
+    chosen.length > 0 ? [] : funds.free.filter(c => !named.has(c.outpoint))
+  const output = { ...recipient, isChange: false }
+  const inputFee = inputFeeAt(addressType, rate)
+  const sweepAll = () => {
+    const worthwhile = others.filter(coin => coin.sats > inputFee)
+    return sweep(context, pricing, [...required, ...worthwhile], output)
+  }
+
+  const spend =
+    sats === 'max'
+      ? sweepAll()
+      : await fund(
+          context,
+          pricing,
+          [{ ...output, sats: checkDust(sats) }],
+          required,
+          poolsOf(funds.view, others),
+        )
+  if (!spend) {
+    if (sats !== 'max' && sats < sumSats(required) + sumSats(others)) {
+      if ((sweepAll()?.outputs[0]!.sats ?? 0) >= sats) throw tooManyCoins()
+    }
+    const source =
+      chosen.length > 0 ? 'the chosen coins' : 'the spendable coins'
+    throw new AppError(
+      'insufficient-funds',
+      sats === 'max'
+        ? `Nothing is left of ${source} after the fee.`
+        : `This is more than ${source} hold after the fee. Lower the amount, or use Max.`,
+    )
+  }
+  const parents = spend.inputs.map(input => txidOfOutpoint(input.outpoint))
+  if (!hasRoomAfter(funds.view, parents, spend.vsize)) {
+    throw new AppError(
+      'waiting',
+      'This rests on more unconfirmed transactions than nodes accept. Wait for a block, or send less.',
+    )
+  }
+  return spend
+}
