@@ -1,0 +1,87 @@
+import { equalBytes } from '@noble/curves/utils.js'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { createBase58check } from '@scure/base'
+import { HARDENED_OFFSET } from '@scure/bip32'
+
+import {
+  type Account,
+  ADDRESS_TYPE_IDS,
+  ADDRESS_TYPES,
+  type KeyOrigin,
+  standardPath,
+} from '../../bitcoin/account'
+import { parseExtendedKey } from '../../bitcoin/extended-key'
+import { fingerprintHex } from '../../bitcoin/master-key'
+import { NETWORKS, type NetworkId } from '../../bitcoin/network'
+import { AppError } from '../../errors'
+import { badProof, type Card } from './card'
+
+const base58check = createBase58check(sha256)
+
+/** A card's path has hardened steps only. */
+export function cardPath(path: string): number[] {
+  const steps = path.split('/').slice(1)
+  if (steps.length > 8 || !steps.every(step => step.endsWith('h'))) {
+    throw new AppError(
+      'card-path',
+      `A TAPSIGNER cannot sign at this wallet’s path, ${path}.`,
+    )
+  }
+  return steps.map(step => parseInt(step, 10) + HARDENED_OFFSET)
+}
+
+async function readMaster(card: Card, cvc: string) {
+  const { node } = parseExtendedKey(
+    base58check.encode(await card.xpub(cvc, 'master')),
+  )
+  return {
+    fingerprint: fingerprintHex(node.fingerprint),
+    chainCode: node.chainCode!,
+  }
+}
+
+/** Refuses any card but the wallet's own, before anything on it is changed. */
+export async function requireOwnCard(
+  card: Card,
+  cvc: string,
+  { fingerprint }: KeyOrigin,
+): Promise<void> {
+  const found = card.status.path && (await readMaster(card, cvc)).fingerprint
+  if (found === fingerprint) return
+  throw new AppError(
+    'wrong-card',
+    `This is not this wallet’s card. The wallet’s fingerprint is ${fingerprint}, and this card ${found ? `has ${found}` : 'is not set up'}.`,
+  )
+}
+
+/** The single-signature account that the card is on, or else the first native SegWit one. */
+function chooseAccount(path: number[], network: NetworkId) {
+  const [purpose, coinType, index] = path.map(step => step - HARDENED_OFFSET)
+  const addressType = ADDRESS_TYPE_IDS.find(
+    type => ADDRESS_TYPES[type].purpose === purpose,
+  )
+  return addressType &&
+    path.length === 3 &&
+    coinType === NETWORKS[network].coinType
+    ? { addressType, index: index! }
+    : { addressType: 'p2wpkh' as const, index: 0 }
+}
+
+/** After `createKey`, its chain code proves that the key was not made in advance. */
+export async function readAccount(
+  card: Card,
+  cvc: string,
+  network: NetworkId,
+  ourChainCode?: Uint8Array,
+): Promise<Account> {
+  const { fingerprint, chainCode } = await readMaster(card, cvc)
+  if (ourChainCode && !equalBytes(chainCode, ourChainCode)) throw badProof()
+  const { addressType, index } = chooseAccount(card.status.path ?? [], network)
+  const path = standardPath(network, addressType, index)
+  await card.selectPath(cvc, cardPath(path))
+  // Every card that is sold writes the mainnet prefix, whatever its path.
+  const key = Uint8Array.from(await card.xpub(cvc, 'account'))
+  new DataView(key.buffer).setUint32(0, NETWORKS[network].params.bip32.public)
+  const { xpub } = parseExtendedKey(base58check.encode(key))
+  return { network, addressType, xpub, origin: { fingerprint, path } }
+}

@@ -1,0 +1,96 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Stand-in signer</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/signer/style.css" />
+    <script src="/signer/main.js" defer></script>
+  </head>
+  <body>
+    <header>
+      <h1>Stand-in signer</h1>
+      <p>
+        Plays a hardware signer for the practice chain. Its keys are public:
+        never use them for real coins.
+      </p>
+      <div class="row">
+        <label
+          >Behaves like
+          <select id="manner"></select
+        ></label>
+        <label
+          >Address type
+          <select id="script"></select
+        ></label>
+      </div>
+    </header>
+    <main>
+      <section aria-labelledby="pair-title">
+        <h2 id="pair-title"><span>1</span> Pair</h2>
+        <p>In the wallet, choose Import, then scan, paste or open this.</p>
+        <canvas id="pairing-code" role="img" aria-label="Pairing code"></canvas>
+        <dl>
+          <dt>Fingerprint</dt>
+          <dd id="fingerprint"></dd>
+          <dt>First address</dt>
+          <dd id="first-address"></dd>
+        </dl>
+        <label
+          >Descriptor <textarea id="descriptor" rows="5" readonly></textarea>
+        </label>
+        <div class="row">
+          <button id="copy-descriptor">Copy descriptor</button>
+          <button id="save-pairing">Save export file</button>
+        </div>
+      </section>
+      <section aria-labelledby="sign-title">
+        <h2 id="sign-title"><span>2</span> Sign</h2>
+        <p id="error" role="alert" hidden></p>
+        <div id="load">
+          <p>Build a payment in the wallet, then bring its PSBT here.</p>
+          <video id="video" muted playsinline hidden></video>
+          <progress
+            id="progress"
+            aria-label="Frames read"
+            value="0"
+            hidden
+          ></progress>
+          <label
+            >PSBT
+            <textarea
+              id="psbt"
+              rows="5"
+              spellcheck="false"
+              placeholder="cHNidP8B…"
+            ></textarea>
+          </label>
+          <button id="read" class="primary">Review</button>
+          <div class="row">
+            <button id="open-file">Open file</button>
+            <button id="scan">Use camera</button>
+          </div>
+          <input id="file" type="file" aria-label="PSBT file" hidden />
+        </div>
+        <div id="review" hidden>
+          <p>Check this against the wallet.</p>
+          <dl id="summary"></dl>
+          <button id="sign" class="primary">Sign</button>
+        </div>
+        <div id="reply" hidden>
+          <p>Signed. Scan, paste or open this in the wallet.</p>
+          <canvas id="reply-code" role="img" aria-label="Reply code"></canvas>
+          <label
+            >Reply <textarea id="reply-text" rows="3" readonly></textarea>
+          </label>
+          <div class="row">
+            <button id="copy-reply">Copy reply</button>
+            <button id="save-reply">Save signed file</button>
+          </div>
+        </div>
+        <button id="restart" class="link" hidden>Start again</button>
+      </section>
+    </main>
+  </body>
+</html>
