@@ -22,13 +22,13 @@ export class TxGraph {
   readonly mempool = new Set<string>()
   /** Scripts whose history changed since the reader last emptied this set. */
   readonly touched = new Set<string>()
+  /** Every script ever paid, in the order of first use. */
+  readonly scripts: string[] = []
   private readonly txs = new Map<string, PlacedTx>()
   private readonly spenders = new Map<string, string>()
   private readonly txidsByScript = new Map<string, Set<string>>()
 
   get = (txid: string) => this.txs.get(txid)
-
-  scripts = () => this.txidsByScript.keys()
 
   spenderOf = (outpoint: string) => this.spenders.get(outpoint)
 
@@ -84,6 +84,7 @@ export class TxGraph {
     this.txs.set(tx.txid, { ...tx, fee, height: null, position: 0 })
     for (const input of tx.inputs) this.spenders.set(input, tx.txid)
     for (const script of this.scriptsOf(tx)) {
+      if (!this.txidsByScript.has(script)) this.scripts.push(script)
       const txids = this.txidsByScript.get(script) ?? new Set()
       this.txidsByScript.set(script, txids.add(tx.txid))
     }

@@ -72,3 +72,15 @@ export const rejectionOf = (serverText: string): ChainError =>
     REJECTIONS.find(([reason]) => reason.test(serverText))?.[1] ??
       MESSAGES.rejected,
   )
+
+/** Sorts a failed connection by the system's words for it, which differ on every platform. */
+export function connectionFailure(systemText: string, host: string) {
+  const reason = systemText.split(host).join('')
+  if (/ssl|tls|cert|handshake|trust|secure connection/i.test(reason)) {
+    return chainError('tls')
+  }
+  return chainError(/timed? ?out/i.test(reason) ? 'timeout' : 'refused')
+}
+
+/** How electrs, Esplora and ElectrumX each refuse an address with much history. */
+export const HISTORY_TOO_LARGE = /too many history|history too large/i

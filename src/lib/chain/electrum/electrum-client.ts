@@ -1,0 +1,185 @@
+import { sha256 } from '@noble/hashes/sha2.js'
+import { hex } from '@scure/base'
+import { z } from 'zod'
+
+import type {
+  ChainClient,
+  ChainErrorCode,
+  ChainEvent,
+  ChainTip,
+  HistoryEntry,
+  WatchedAddress,
+} from '../client'
+import { chainError, HISTORY_TOO_LARGE } from '../failures'
+import { markerOfHistory } from '../marker'
+import { checked, collectFeeEstimates, hashSchema } from '../replies'
+import { broadcastThrough, checkedTransaction } from '../transactions'
+import { hashOfHeader, timeOfHeader } from './header'
+import { Pipeline } from './pipeline'
+import type { Answer, ElectrumOptions } from './session'
+
+const HISTORY_ATTEMPTS = 3
+const SAT_PER_VB_IN_BTC_PER_KVB = 100_000
+
+const statusSchema = hashSchema.nullable()
+const tipSchema = z.object({ height: z.int().nonnegative(), hex: z.string() })
+const historySchema = z.array(
+  z.object({ tx_hash: hashSchema, height: z.int().min(-1) }),
+)
+
+function resultOf(answer: Answer, otherwise: ChainErrorCode = 'bad-reply') {
+  if ('result' in answer) return answer.result
+  const tooLarge = HISTORY_TOO_LARGE.test(answer.refusal)
+  throw chainError(tooLarge ? 'history-too-large' : otherwise)
+}
+
+function tipOf(reply: unknown): ChainTip {
+  const header = checked(tipSchema, reply)
+  return { height: header.height, hash: hashOfHeader(header.hex) }
+}
+
+// Heights 0 and -1 both mean the mempool.
+const historyOf = (answer: Answer): HistoryEntry[] =>
+  checked(historySchema, resultOf(answer)).map(({ tx_hash, height }) => ({
+    txid: tx_hash,
+    height: height > 0 ? height : null,
+  }))
+
+export class ElectrumClient implements ChainClient {
+  readonly pushes = true
+  private readonly pipeline: Pipeline
+  private readonly listeners = new Set<(event: ChainEvent) => void>()
+  private readonly hashesByScript = new Map<string, string>()
+  private readonly scriptsByHash = new Map<unknown, string>()
+  // What the subscriptions of the present connection last reported.
+  private readonly markers = new Map<string, string | null>()
+  private lastTip: ChainTip | undefined
+
+  constructor(options: ElectrumOptions) {
+    this.pipeline = new Pipeline(options, {
+      onNotification: (method, params) => this.notice(method, params),
+      onDisconnected: () => {
+        this.markers.clear()
+        this.lastTip = undefined
+      },
+      onReconnected: () => this.emit({ type: 'reconnected' }),
+    })
+  }
+
+  async tip() {
+    return (
+      this.lastTip ??
+      this.pipeline.call(
+        'blockchain.headers.subscribe',
+        [],
+        answer => (this.lastTip = tipOf(resultOf(answer))),
+        true,
+      )
+    )
+  }
+
+  async addressMarker({ script }: WatchedAddress) {
+    const marker = this.markers.get(script)
+    return marker === undefined ? this.watch(script) : marker
+  }
+
+  async history(address: WatchedAddress) {
+    const { script } = address
+    for (let attempt = 1; ; attempt++) {
+      const [marker, history] = await Promise.all([
+        attempt === 1 ? this.addressMarker(address) : this.watch(script),
+        this.pipeline.call(
+          'blockchain.scripthash.get_history',
+          [this.scriptHash(script)],
+          historyOf,
+        ),
+      ])
+      // The status is a hash of the history, but the mempool's order in it is
+      // undefined before protocol 1.6.
+      const hasPending = history.some(({ height }) => height === null)
+      if (hasPending || markerOfHistory(history) === marker) return history
+      if (attempt < HISTORY_ATTEMPTS) continue
+      // Past its limit, Fulcrum answers with an empty history and no error.
+      throw chainError(history.length ? 'bad-reply' : 'history-too-large')
+    }
+  }
+
+  rawTransaction(txid: string) {
+    return this.pipeline.call('blockchain.transaction.get', [txid], answer =>
+      checkedTransaction(resultOf(answer, 'not-found'), txid),
+    )
+  }
+
+  blockTime(height: number) {
+    return this.pipeline.call('blockchain.block.header', [height], answer =>
+      timeOfHeader(resultOf(answer, 'not-found')),
+    )
+  }
+
+  feeEstimates() {
+    // Without an estimate, some servers answer -1 and others an error.
+    const rateOf = (answer: Answer) =>
+      'result' in answer && Number(answer.result) * SAT_PER_VB_IN_BTC_PER_KVB
+    return collectFeeEstimates(blocks =>
+      this.pipeline.call('blockchain.estimatefee', [blocks], rateOf, true),
+    )
+  }
+
+  broadcast(raw: Uint8Array) {
+    return broadcastThrough(this, raw, rawHex =>
+      this.pipeline.call(
+        'blockchain.transaction.broadcast',
+        [rawHex],
+        answer => ('result' in answer ? { txid: answer.result } : answer),
+        true,
+      ),
+    )
+  }
+
+  subscribe(listener: (event: ChainEvent) => void) {
+    this.listeners.add(listener)
+    return () => void this.listeners.delete(listener)
+  }
+
+  close() {
+    this.pipeline.close()
+  }
+
+  private watch(script: string) {
+    return this.pipeline.call(
+      'blockchain.scripthash.subscribe',
+      [this.scriptHash(script)],
+      answer => {
+        const marker = checked(statusSchema, resultOf(answer))
+        this.markers.set(script, marker)
+        return marker
+      },
+    )
+  }
+
+  private notice(method: string, [subject, status]: unknown[]) {
+    if (method === 'blockchain.headers.subscribe') {
+      this.lastTip = tipOf(subject)
+      return this.emit({ type: 'tip' })
+    }
+    const script = this.scriptsByHash.get(subject)
+    if (method === 'blockchain.scripthash.subscribe' && script) {
+      this.markers.set(script, checked(statusSchema, status))
+      this.emit({ type: 'address', script })
+    }
+  }
+
+  private scriptHash(script: string) {
+    let hash = this.hashesByScript.get(script)
+    if (!hash) {
+      hash = hex.encode(sha256(hex.decode(script)).reverse())
+      this.hashesByScript.set(script, hash)
+      this.scriptsByHash.set(hash, script)
+    }
+    return hash
+  }
+
+  private emit(event: ChainEvent) {
+    for (const listener of this.listeners) listener(event)
+  }
+}

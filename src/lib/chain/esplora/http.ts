@@ -1,0 +1,49 @@
+import axios from 'axios'
+
+import { chainError, connectionFailure, TIMEOUT_MS } from '../failures'
+import { serverHost } from '../server'
+
+export interface HttpReply {
+  status: number
+  text: string
+}
+
+// The size of a page of 75 transactions with hundreds of outputs each.
+const MAX_REPLY_BYTES = 32_000_000
+
+/** One GET, or a POST of plain text, which needs no preflight. Rejects with a `ChainError`. */
+export async function httpRequest(
+  url: string,
+  { body, signal }: { body?: string; signal?: AbortSignal } = {},
+): Promise<HttpReply> {
+  try {
+    const { status, data } = await axios.request<string>({
+      url,
+      method: body === undefined ? 'GET' : 'POST',
+      data: body,
+      headers: body === undefined ? {} : { 'Content-Type': 'text/plain' },
+      signal,
+      // XMLHttpRequest follows every redirect, which would hand an address to another host.
+      adapter: 'fetch',
+      maxRedirects: 0,
+      withCredentials: false,
+      fetchOptions: { referrerPolicy: 'no-referrer' },
+      timeout: TIMEOUT_MS,
+      maxContentLength: MAX_REPLY_BYTES,
+      responseType: 'text',
+      validateStatus: null,
+    })
+    return { status, text: data }
+  } catch (error) {
+    if (signal?.aborted) throw chainError('offline')
+    if (axios.isAxiosError(error) && error.code === 'ERR_BAD_RESPONSE') {
+      throw chainError('bad-reply')
+    }
+    const reasons: string[] = []
+    for (let at = error as Error | undefined; at; at = at.cause as Error) {
+      reasons.push(at.message)
+    }
+    const host = serverHost({ kind: 'esplora', url })
+    throw connectionFailure(reasons.join(' '), host)
+  }
+}

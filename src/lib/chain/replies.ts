@@ -1,0 +1,41 @@
+import { z, type ZodType } from 'zod'
+
+import type { FeeEstimates } from './client'
+import { chainError } from './failures'
+
+export const hashSchema = z.string().regex(/^[0-9a-f]{64}$/)
+
+export function checked<Value>(schema: ZodType<Value>, reply: unknown): Value {
+  const result = schema.safeParse(reply)
+  if (!result.success) throw chainError('bad-reply')
+  return result.data
+}
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    throw chainError('bad-reply')
+  }
+}
+
+/** Confirmation targets, in blocks. */
+export const FEE_TARGETS = { fast: 1, normal: 6, slow: 144 }
+
+/** Asks for each target's sat/vB. Anything but a positive number is no estimate. */
+export async function collectFeeEstimates(
+  rateFor: (blocks: number) => Promise<unknown> | unknown,
+): Promise<FeeEstimates> {
+  const estimate = async (blocks: number) => {
+    const rate = await rateFor(blocks)
+    return typeof rate === 'number' && rate > 0
+      ? Math.round(rate * 1000) / 1000
+      : null
+  }
+  const [fast, normal, slow] = await Promise.all([
+    estimate(FEE_TARGETS.fast),
+    estimate(FEE_TARGETS.normal),
+    estimate(FEE_TARGETS.slow),
+  ])
+  return { fast, normal, slow }
+}
