@@ -1,0 +1,84 @@
+import { useRef, useState } from 'react'
+
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import { Cancelled } from '@src/lib/errors'
+import type { Classified } from '@src/lib/formats/classified'
+import { classify, MAX_INPUT_BYTES } from '@src/lib/formats/classify'
+import { createScan, type ScannedCode } from '@src/lib/formats/scan'
+import type { JoinStep } from '@src/lib/qr/message'
+import { readClipboard } from '@src/platform/clipboard'
+import { pickFile } from '@src/platform/files'
+
+import { usePreferences } from './use-preferences'
+
+export interface ScannerOptions {
+  /** An address of another network is refused. */
+  network?: NetworkId
+  /** Blocks screenshots, and reads compact SeedQR codes. */
+  mayShowSecret?: boolean
+  /** Scanning pauses while it runs. What it throws is shown, and scanning goes on. */
+  onResult: (result: Classified) => unknown
+}
+
+export type ScanProgress = Extract<JoinStep, { status: 'partial' }>
+
+/** What the camera, Paste and File give, as one stream of results. */
+export function useScanner({
+  network,
+  mayShowSecret,
+  onResult,
+}: ScannerOptions) {
+  const keyNetwork = usePreferences().network
+  const options = { network, keyNetwork, takesPhrase: mayShowSecret }
+  const [scan] = useState(createScan)
+  const [progress, setProgress] = useState<ScanProgress | null>(null)
+  const [failure, setFailure] = useState<unknown>(null)
+  const [busy, setBusy] = useState(false)
+  const isBusy = useRef(false)
+  const lastCode = useRef<string>(undefined)
+
+  async function take(read: () => Classified | Promise<Classified>) {
+    if (isBusy.current) return
+    isBusy.current = true
+    setBusy(true)
+    try {
+      await onResult(await read())
+      setFailure(null)
+    } catch (error) {
+      if (!(error instanceof Cancelled)) setFailure(error)
+    } finally {
+      isBusy.current = false
+      setBusy(false)
+    }
+  }
+
+  function onCode(code: ScannedCode) {
+    // The camera reports a code for as long as it is in view.
+    const seen = code.bytes?.join() ?? code.text
+    if (isBusy.current || seen === lastCode.current) return
+    lastCode.current = seen
+    try {
+      const step = scan(code, options)
+      if (step.status === 'partial') setProgress(step)
+      if (step.status !== 'complete') return
+      setProgress(null)
+      take(() => step.result)
+    } catch (error) {
+      setProgress(null)
+      setFailure(error)
+    }
+  }
+
+  return {
+    progress,
+    /** Stays until the next result, so that an animated code's refusal can be read. */
+    failure,
+    busy,
+    onCode,
+    paste: () => take(async () => classify(await readClipboard(), options)),
+    openFile: () =>
+      take(async () =>
+        classify((await pickFile(MAX_INPUT_BYTES)).bytes, options),
+      ),
+  }
+}

@@ -1,0 +1,141 @@
+import { HARDENED_OFFSET, type HDKey } from '@scure/bip32'
+
+import {
+  type Account,
+  ADDRESS_TYPE_IDS,
+  ADDRESS_TYPES,
+  type AddressType,
+} from '../bitcoin/account'
+import { parseExtendedKey } from '../bitcoin/extended-key'
+import { AppError } from '../errors'
+import type { FoundAccounts } from './classified'
+import { isRefusal, refusal } from './refusals'
+
+/** What an export says about one account. Only the key is always there. */
+export interface AccountKey {
+  key: string
+  fingerprint?: string
+  path?: string
+  addressType?: AddressType
+}
+
+/** What wallets write when they do not know the fingerprint. */
+export const NO_FINGERPRINT = '00000000'
+
+const MAX_DEPTH = 255
+const MAX_ACCOUNTS = 50
+const hardened = (index: number) => index + HARDENED_OFFSET
+const MULTISIG_PURPOSES = [45, 48, 87].map(hardened)
+const TAPROOT_PURPOSE = hardened(86)
+
+export const isHardened = (index: number) => index >= HARDENED_OFFSET
+
+export const formatStep = (index: number) =>
+  isHardened(index) ? `${index - HARDENED_OFFSET}h` : `${index}`
+
+function parsePath(path: string): number[] {
+  const text = path.trim().replace(/^m(\/|$)|^\//i, '')
+  const steps = text ? text.split('/') : []
+  return steps.map(step => {
+    const [, digits, mark] = /^(\d{1,10})([hH']?)$/.exec(step) ?? []
+    if (!(Number(digits) < HARDENED_OFFSET) || steps.length > MAX_DEPTH) {
+      throw new AppError(
+        'invalid-path',
+        'The derivation path of this key is not valid. Export it again.',
+      )
+    }
+    return mark ? hardened(Number(digits)) : Number(digits)
+  })
+}
+
+const typeOfPurpose = (purpose?: number) =>
+  ADDRESS_TYPE_IDS.find(id => hardened(ADDRESS_TYPES[id].purpose) === purpose)
+
+/** Without a path, a key's own depth and index still give BIP45 and BIP48 away. */
+const isCosignerKey = ({ depth, index }: HDKey) =>
+  (depth === 1 && index === hardened(45)) ||
+  (depth === 4 && (index === hardened(1) || index === hardened(2)))
+
+function checkPath(steps: number[], { depth, index }: HDKey): void {
+  const last = steps[steps.length - 1]!
+  if (typeOfPurpose(steps[0]) && steps.length > 3 && !isHardened(last)) {
+    throw refusal('single-key')
+  }
+  // A signer would follow the path to another key, and could never sign.
+  if (depth === steps.length && isHardened(index) && index !== last) {
+    throw new AppError(
+      'path-mismatch',
+      'This key does not belong to the derivation path given with it. Export it again.',
+    )
+  }
+}
+
+/**
+ * The address type comes from the script, else the path's purpose, else the
+ * key's prefix. A test key is put on Testnet3 until a network is chosen.
+ */
+export function accountsOfKey(given: AccountKey): FoundAccounts {
+  const { xpub, isMainnet, node, ...prefix } = parseExtendedKey(given.key)
+  const steps = given.path === undefined ? null : parsePath(given.path)
+  const purpose = steps?.[0] ?? -1
+  if (!given.addressType) {
+    if (purpose === TAPROOT_PURPOSE) throw refusal('taproot')
+    if (steps ? MULTISIG_PURPOSES.includes(purpose) : isCosignerKey(node)) {
+      throw refusal('multisig')
+    }
+  }
+  if (steps) checkPath(steps, node)
+
+  const fingerprint = given.fingerprint?.toLowerCase() ?? NO_FINGERPRINT
+  // `[fingerprint]xpub` leaves the path out unless the key is the master.
+  const hasPath = steps && (steps.length > 0 || node.depth === 0)
+  const origin =
+    hasPath && fingerprint !== NO_FINGERPRINT
+      ? { fingerprint, path: ['m', ...steps.map(formatStep)].join('/') }
+      : null
+  const type = given.addressType ?? typeOfPurpose(purpose) ?? prefix.addressType
+  const network = isMainnet ? 'mainnet' : 'testnet3'
+  const accounts = (type ? [type] : ADDRESS_TYPE_IDS).map(
+    (addressType): Account => ({ network, addressType, xpub, origin }),
+  )
+  return { kind: 'accounts', accounts, isTypeKnown: type !== null }
+}
+
+/**
+ * The accounts of an export with several entries. Multisig and taproot ones
+ * are passed over, and named only when nothing else is there.
+ */
+export function gatherAccounts<Entry>(
+  entries: Entry[],
+  read: (entry: Entry) => FoundAccounts,
+): FoundAccounts {
+  if (entries.length > MAX_ACCOUNTS) {
+    throw new AppError(
+      'too-many-accounts',
+      `This export has more than ${MAX_ACCOUNTS} entries. Export one account.`,
+    )
+  }
+  const accounts = new Map<string, Account>()
+  let isTypeKnown = true
+  let passedOver: AppError | undefined
+  for (const entry of entries) {
+    try {
+      const found = read(entry)
+      isTypeKnown &&= found.isTypeKnown
+      for (const account of found.accounts) {
+        const id = account.addressType + account.xpub
+        if (!accounts.get(id)?.origin) accounts.set(id, account)
+      }
+    } catch (error) {
+      if (!isRefusal(error)) throw error
+      passedOver ??= error
+    }
+  }
+  if (accounts.size === 0) {
+    throw (
+      passedOver ??
+      new AppError('no-account', 'This export has no account that can be used.')
+    )
+  }
+  return { kind: 'accounts', accounts: [...accounts.values()], isTypeKnown }
+}

@@ -1,0 +1,24 @@
+import { AppError } from '../errors'
+
+const REFUSALS = {
+  multisig: 'Multisig is not supported. Export a single-signature account.',
+  taproot:
+    'Taproot wallets are not supported. Export a Native SegWit account instead.',
+  'private-key':
+    'This holds a private key, which is not supported. Use the recovery phrase, or the public key (xpub).',
+  'single-key':
+    'This is a single key, not an account. Export the account’s xpub or descriptor.',
+  'unsupported-script':
+    'This kind of descriptor is not supported. Use a wpkh, sh(wpkh) or pkh one.',
+  'other-coin': 'This key is for another coin than Bitcoin.',
+  lightning: 'Lightning is not supported. Ask for a Bitcoin address.',
+  'silent-payment':
+    'Silent payment addresses are not supported. Ask for an ordinary address.',
+} as const
+
+/** Something that we recognise, but do not support. */
+export const refusal = (code: keyof typeof REFUSALS) =>
+  new AppError(code, REFUSALS[code])
+
+export const isRefusal = (error: unknown): error is AppError =>
+  error instanceof AppError && error.code in REFUSALS

@@ -1,0 +1,80 @@
+import { base64nopad, hex } from '@scure/base'
+import { Transaction } from 'bitcoinjs-lib'
+
+import { AppError } from '../errors'
+import { parsePsbt } from '../spend/psbt'
+import type { Classified } from './classified'
+
+const PSBT_MAGIC = '70736274ff'
+/** The magic in base64, and all after it up to any padding. */
+const BASE64_PSBT = /cHNidP[89+/_-][\w+/ \t\r\n-]*/
+const TRANSACTION_VERSION = /^0[123]000000/
+const MIN_TRANSACTION_BYTES = 60
+/** Electrum's alphabet, which fits a QR code's alphanumeric mode. */
+const BASE43 = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ$*+-./:'
+/** At most what one QR code holds, since decoding it takes quadratic time. */
+const BASE43_TEXT = /^[0-9A-Z$*+\-./:]{80,4296}$/
+
+/** A binary PSBT or raw transaction. Null if the bytes start like neither. */
+export function readTransactionBytes(bytes: Uint8Array): Classified | null {
+  const start = hex.encode(bytes.subarray(0, 5))
+  if (start === PSBT_MAGIC) {
+    parsePsbt(bytes)
+    return { kind: 'psbt', bytes }
+  }
+  if (
+    !TRANSACTION_VERSION.test(start) ||
+    bytes.length < MIN_TRANSACTION_BYTES
+  ) {
+    return null
+  }
+  try {
+    Transaction.fromBuffer(bytes)
+    return { kind: 'transaction', bytes }
+  } catch {
+    throw new AppError(
+      'invalid-transaction',
+      'This transaction is damaged or incomplete. Export it again.',
+    )
+  }
+}
+
+function fromBase64(text: string): Uint8Array {
+  const digits = text.replace(/\s/g, '').replace(/-/g, '+').replace(/_/g, '/')
+  // Whole groups always decode. What is cut off is for the PSBT reader to name.
+  const filled = digits.padEnd(Math.ceil(digits.length / 4) * 4, 'A')
+  return base64nopad
+    .decode(filled)
+    .subarray(0, Math.floor((digits.length * 3) / 4))
+}
+
+function fromBase43(text: string): Uint8Array {
+  let value = 0n
+  for (const digit of text) value = value * 43n + BigInt(BASE43.indexOf(digit))
+  return fromHex(value.toString(16).replace(/^(?=.(..)*$)/, '0'))
+}
+
+const fromHex = (digits: string) =>
+  hex.decode(digits.slice(0, digits.length - (digits.length % 2)))
+
+/** A paragraph of hex that starts like a PSBT or a transaction, under any title. */
+function findHex(text: string): string | undefined {
+  const start = text.search(/(\b|0x)(70736274ff|0[123]000000)[0-9a-f\s]{40}/i)
+  if (start < 0) return undefined
+  const [paragraph = ''] = text
+    .slice(start)
+    .split(/\n\s*\n(?![0-9a-f]{16})/i, 1)
+  return /^(?:0x)?([0-9a-f\s]+)\b/i.exec(paragraph)?.[1]?.replace(/\s/g, '')
+}
+
+/** A PSBT or raw transaction in base64, hex or base43. Null if the text has none. */
+export function readTransactionText(text: string): Classified | null {
+  const base64 = BASE64_PSBT.exec(text)?.[0]
+  if (base64) {
+    const [paragraph = ''] = base64.split(/\n\s*\n(?![\w+/]{16})|\n-/, 1)
+    return readTransactionBytes(fromBase64(paragraph))
+  }
+  const digits = findHex(text)
+  if (digits) return readTransactionBytes(fromHex(digits))
+  return BASE43_TEXT.test(text) ? readTransactionBytes(fromBase43(text)) : null
+}

@@ -1,0 +1,26 @@
+import { decode } from 'jpeg-js'
+import jsQR from 'jsqr'
+
+import { breathe } from '../pacing'
+
+/** A camera that ignores the size we ask for must not freeze the phone. */
+const MAX_MEGAPIXELS = 2.2
+
+/** The exact bytes of the QR code in a JPEG, or null if it shows none. */
+export async function qrBytesOfJpeg(
+  jpeg: Uint8Array,
+): Promise<Uint8Array | null> {
+  const { data, width, height } = decode(jpeg, {
+    useTArray: true,
+    maxResolutionInMP: MAX_MEGAPIXELS,
+  })
+  await breathe()
+  const pixels = new Uint8ClampedArray(
+    data.buffer,
+    data.byteOffset,
+    data.length,
+  )
+  const code = jsQR(pixels, width, height, { inversionAttempts: 'dontInvert' })
+  // A false find has no bytes.
+  return code?.binaryData.length ? Uint8Array.from(code.binaryData) : null
+}
