@@ -4,6 +4,12 @@ export interface ScryptCost {
   p: number
 }
 
+export const KEY_BYTES = 32
+export const NONCE_BYTES = 12
+export const TAG_BYTES = 16
+
+export type TextEncoding = 'utf8' | 'base64'
+
 /** The slow or sensitive primitives. Phones run them in native code. */
 export interface CryptoSuite {
   /** From `getRandomValues` alone; throws without it. */
@@ -32,4 +38,7 @@ export interface CryptoSuite {
     sealed: Uint8Array,
     context: Uint8Array,
   ): Promise<Uint8Array | null>
+  /** In JavaScript on a phone, converting a large record costs more than encrypting it. */
+  toBytes(text: string, encoding: TextEncoding): Uint8Array
+  toText(bytes: Uint8Array, encoding: TextEncoding): string
 }

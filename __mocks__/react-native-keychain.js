@@ -1,0 +1,46 @@
+const { phone } = require('../tools/testing/phone')
+
+const enums = jest.requireActual(
+  '../node_modules/react-native-keychain/src/enums',
+)
+
+const step = (action, key) =>
+  phone.beforeStep({ store: 'keychain', action, key })
+const failure = code => Object.assign(new Error(code), { code })
+
+module.exports = {
+  ...enums,
+  // As on iOS: the old item is deleted, and only then is the new one added.
+  async setGenericPassword(username, password, { service, ...options }) {
+    if (!username || !password) throw failure('E_INVALID_PARAMETERS')
+    if (phone.keychain.has(service)) await step('remove', service)
+    phone.keychain.delete(service)
+    await step('set', service)
+    phone.keychain.set(service, { username, password, ...options })
+    return { service, storage: 'keychain' }
+  },
+  async getGenericPassword({ service }) {
+    await step('get', service)
+    const item = phone.keychain.get(service)
+    if (!item) return false
+    if (item.accessControl && phone.finger !== 'match') {
+      throw failure(
+        phone.finger === 'cancel' ? 'E_AUTH_CANCELED' : 'E_AUTH_INVALIDATED',
+      )
+    }
+    return { service, username: item.username, password: item.password }
+  },
+  async resetGenericPassword({ service }) {
+    if (phone.keychain.has(service)) await step('remove', service)
+    phone.keychain.delete(service)
+    return true
+  },
+  // With `skipUIAuth`, iOS leaves out the items that would need a prompt.
+  async getAllGenericPasswordServices({ skipUIAuth } = {}) {
+    await step('keys')
+    return [...phone.keychain]
+      .filter(([, item]) => !(skipUIAuth && item.accessControl))
+      .map(([service]) => service)
+  },
+  getSupportedBiometryType: async () => 'Fingerprint',
+}

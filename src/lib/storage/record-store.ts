@@ -1,0 +1,214 @@
+import { parseJson } from '../crypto/envelope'
+import { Cancelled } from '../errors'
+import { breathe } from '../pacing'
+import type { ChunkStore, Entry } from './chunk-store'
+import type { Queue } from './queue'
+import {
+  addressOf,
+  type Change,
+  PendingEdit,
+  type RecordEdit,
+} from './record-edit'
+import type { RecordKind } from './record-kind'
+
+/** Records up to this long are checked against their schema as they are written. */
+const CHECKED_LENGTH = 32 * 1024
+
+interface Held {
+  entry: Entry
+  /** Absent until it is read; null if it cannot be. */
+  text?: string | null
+  parsed?: { value: unknown }
+}
+
+/** An open profile's records. Memory changes only once a change is stored. */
+export class RecordStore {
+  private records = new Map<string, Held>()
+  private kept: string[] = []
+  private isClosed = false
+  /** The profile's pointer was damaged or gone, and with it every record. */
+  hasLostPointer = false
+
+  private constructor(
+    private readonly chunks: ChunkStore,
+    private readonly queue: Queue,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Reads all but the caches, and writes nothing. */
+  static open(
+    chunks: ChunkStore,
+    queue: Queue,
+    onChange: () => void,
+  ): Promise<RecordStore> {
+    return queue(async () => {
+      const store = new RecordStore(chunks, queue, onChange)
+      const manifest = await chunks.readManifest()
+      if (typeof manifest === 'string') {
+        store.kept = await chunks.strays(new Set())
+        store.hasLostPointer = manifest === 'damaged' || store.kept.length > 0
+        return store
+      }
+      store.kept = manifest.kept
+      for (const entry of manifest.entries) {
+        const text =
+          entry.tier === 'cache' ? undefined : await chunks.read(entry.chunks)
+        store.records.set(addressOf(entry.kind, entry.scope), { entry, text })
+      }
+      return store
+    })
+  }
+
+  /** A damaged record reads as empty. */
+  get<Value>(kind: RecordKind<Value>, scope = ''): Value {
+    const held = this.records.get(addressOf(kind.name, scope))
+    if (!held) return kind.empty
+    held.parsed ??= { value: this.parse(kind, held) }
+    return held.parsed.value as Value
+  }
+
+  /** Queued, so that no commit removes its chunks meanwhile. */
+  load<Value>(kind: RecordKind<Value>, scope = ''): Promise<Value> {
+    return this.whileOpen(async () => {
+      const held = this.records.get(addressOf(kind.name, scope))
+      if (held && !held.parsed && held.text === undefined) {
+        held.text = await this.chunks.read(held.entry.chunks)
+      }
+      return this.get(kind, scope)
+    })
+  }
+
+  /** Whether a record is stored and can be read. */
+  isIntact<Value>(kind: RecordKind<Value>, scope = ''): boolean {
+    this.get(kind, scope)
+    const held = this.records.get(addressOf(kind.name, scope))
+    return held !== undefined && held.text !== null
+  }
+
+  /** The user's records that could not be read, and are not yet replaced. */
+  damaged(): Entry[] {
+    return [...this.records.values()].filter(isKept).map(({ entry }) => entry)
+  }
+
+  /** All of the edit is stored, or none of it. */
+  update<Result>(change: (edit: RecordEdit) => Result): Promise<Result> {
+    return this.whileOpen(async () => {
+      const entries = () => [...this.records.values()].map(({ entry }) => entry)
+      const edit = new PendingEdit(this.get.bind(this), entries)
+      const result = change(edit)
+      await this.commit(edit)
+      return result
+    })
+  }
+
+  /** Removes the chunks that a crash left behind. */
+  sweep(): Promise<void> {
+    return this.whileOpen(async () => {
+      const known = new Set([...this.kept, ...chunksOf(this.records)])
+      await this.chunks.discard(await this.chunks.strays(known))
+    })
+  }
+
+  close(): void {
+    this.isClosed = true
+    this.records = new Map()
+  }
+
+  private whileOpen<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.queue(async () => {
+      this.requireOpen()
+      const result = await task()
+      this.requireOpen()
+      return result
+    })
+  }
+
+  private requireOpen(): void {
+    if (this.isClosed) throw new Cancelled()
+  }
+
+  private parse<Value>(kind: RecordKind<Value>, held: Held): Value {
+    if (held.text === undefined) {
+      throw new Error(`The ${kind.name} record must be loaded first.`)
+    }
+    const isKnown = held.entry.version === kind.version
+    const value = isKnown ? parseJson(held.text, kind.schema) : undefined
+    if (value === undefined) {
+      // Records are read while screens draw, so the news has to wait.
+      if (held.text !== null) void Promise.resolve().then(this.onChange)
+      held.text = null
+      return kind.empty
+    }
+    held.text = comparable(held.text!)
+    return value
+  }
+
+  private async commit({ changes }: PendingEdit): Promise<void> {
+    const records = new Map(this.records)
+    const kept = [...this.kept]
+    const written: string[] = []
+    const replaced: string[] = []
+    let hasChanged = false
+    try {
+      for (const [address, change] of changes) {
+        await breathe()
+        const old = records.get(address)
+        if (change) {
+          const held = await this.write(change, old, written)
+          if (held === old) continue
+          records.set(address, held)
+        } else if (!records.delete(address)) continue
+        hasChanged = true
+        const bin = change && old && isKept(old) ? kept : replaced
+        bin.push(...(old?.entry.chunks ?? []))
+      }
+      this.requireOpen()
+    } catch (error) {
+      await this.chunks.discard(written)
+      throw error
+    }
+    if (!hasChanged) return
+
+    // A write that reports failure may still have landed, so its chunks stay.
+    const entries = [...records.values()].map(({ entry }) => entry)
+    await this.chunks.writeManifest({ entries, kept })
+    if (!this.isClosed) {
+      this.records = records
+      this.kept = kept
+      this.onChange()
+    }
+    await this.chunks.discard(replaced)
+  }
+
+  /** Returns `old` when it already holds the value. */
+  private async write(
+    { kind, scope, value }: Change,
+    old: Held | undefined,
+    written: string[],
+  ): Promise<Held> {
+    // Reading it first tells whether the old record is damaged, and so is kept.
+    if (kind.tier === 'user') this.get(kind, scope)
+    if (old?.parsed && old.text !== null && old.parsed.value === value) {
+      return old
+    }
+    const text = JSON.stringify(value)
+    if (old?.text === text) return old
+    if (text.length <= CHECKED_LENGTH) kind.schema.parse(JSON.parse(text))
+    const { name, version, tier } = kind
+    const chunks = await this.chunks.write(text, written)
+    return {
+      entry: { kind: name, scope, version, tier, chunks },
+      text: comparable(text),
+      parsed: { value },
+    }
+  }
+}
+
+const isKept = ({ entry, text }: Held) => entry.tier === 'user' && text === null
+
+const chunksOf = (records: Map<string, Held>) =>
+  [...records.values()].flatMap(({ entry }) => entry.chunks)
+
+/** A short text stays in memory, so that storing an equal value writes nothing. */
+const comparable = (text: string) =>
+  text.length <= CHECKED_LENGTH ? text : undefined

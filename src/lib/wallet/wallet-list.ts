@@ -1,0 +1,44 @@
+import { base58, hex } from '@scure/base'
+
+import { type Account, ADDRESS_TYPES } from '../bitcoin/account'
+import { AppError } from '../errors'
+import type { Wallet } from './wallet'
+
+export const MAX_NAME_LENGTH = 40
+
+// Exports differ in the depth and parent that they write; the key is what counts.
+const keyOf = (xpub: string) => hex.encode(base58.decode(xpub).subarray(13, 78))
+
+export const isSameAccount = (a: Account, b: Account): boolean =>
+  a.network === b.network &&
+  a.addressType === b.addressType &&
+  (a.xpub === b.xpub || keyOf(a.xpub) === keyOf(b.xpub))
+
+export function parseWalletName(text: string): string {
+  const name = text.trim().replace(/\s+/g, ' ')
+  if (name.length === 0 || name.length > MAX_NAME_LENGTH) {
+    throw new AppError(
+      'wallet-name',
+      `A wallet's name has 1 to ${MAX_NAME_LENGTH} characters.`,
+    )
+  }
+  return name
+}
+
+/** The name, or the first of `name 2`, `name 3`… that no wallet has. */
+export function unusedName(wallets: Wallet[], name: string): string {
+  const taken = new Set(wallets.map(wallet => wallet.name))
+  let candidate = name
+  for (let number = 2; taken.has(candidate); number++) {
+    const suffix = ` ${number}`
+    candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
+  }
+  return candidate
+}
+
+/** Tells apart the wallets of one phrase, as in `Legacy, account 1`. */
+export function accountName({ addressType, origin }: Account): string {
+  const index = Number(origin?.path.split('/')[3]?.replace('h', '') ?? 0)
+  const { label } = ADDRESS_TYPES[addressType]
+  return index === 0 ? label : `${label}, account ${index}`
+}

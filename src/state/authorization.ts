@@ -1,0 +1,70 @@
+import { create } from 'zustand'
+
+import { Cancelled } from '@src/lib/errors'
+import type { Grant, PinGrant } from '@src/lib/vault/vault'
+
+import { vault } from './device'
+import { onLock, requireProfile } from './session'
+import { useSecurity } from './security-status'
+import { checkPin } from './unlock'
+
+interface Request {
+  reason: string
+  allowsBiometrics: boolean
+  grant(grant: Grant): void
+  refuse(): void
+}
+
+/** The question that the authorisation sheet is asking, if any. */
+export const useAuthorization = create<{ request: Request | null }>(() => ({
+  request: null,
+}))
+
+export function cancelAuthorization(): void {
+  useAuthorization.getState().request?.refuse()
+}
+
+onLock(cancelAuthorization)
+
+function ask(reason: string, allowsBiometrics: boolean): Promise<Grant> {
+  return new Promise((resolve, reject) => {
+    requireProfile()
+    cancelAuthorization()
+    const settle = (finish: () => void) => {
+      if (useAuthorization.getState().request !== request) return
+      useAuthorization.setState({ request: null })
+      finish()
+    }
+    const request: Request = {
+      reason,
+      allowsBiometrics,
+      grant: grant => settle(() => resolve(grant)),
+      refuse: () => settle(() => reject(new Cancelled())),
+    }
+    useAuthorization.setState({ request })
+  })
+}
+
+/** A fresh PIN or biometric check. Rejects with `Cancelled` if the user backs out. */
+export const authorize = (reason: string): Promise<Grant> =>
+  ask(reason, useSecurity.getState().hasBiometrics)
+
+export const authorizeByPin = (reason: string): Promise<PinGrant> =>
+  ask(reason, false) as Promise<PinGrant>
+
+export async function answerWithPin(pin: string): Promise<void> {
+  const { request } = useAuthorization.getState()
+  request?.grant(await checkPin(pin, requireProfile().role))
+}
+
+export async function answerWithBiometrics(): Promise<void> {
+  const { request } = useAuthorization.getState()
+  if (!request?.allowsBiometrics) return
+  try {
+    request.grant(await vault.enterByBiometrics(request.reason))
+  } finally {
+    if (!(await vault.biometricCopy.exists())) {
+      useSecurity.setState({ hasBiometrics: false })
+    }
+  }
+}

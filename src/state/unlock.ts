@@ -1,0 +1,129 @@
+import { hexToBytes } from '@noble/hashes/utils.js'
+
+import { Cancelled } from '@src/lib/errors'
+import { ChunkStore } from '@src/lib/storage/chunk-store'
+import { createQueue } from '@src/lib/storage/queue'
+import { RecordStore } from '@src/lib/storage/record-store'
+import { FORMAT, FORMAT_ROW } from '@src/lib/vault/device'
+import { ProfileKeychain } from '@src/lib/vault/profile-keychain'
+import type { ProfileRole } from '@src/lib/vault/slots'
+import {
+  alignKeychain,
+  recoverWallets,
+  secretIdsOf,
+} from '@src/lib/vault/upkeep'
+import type { Grant, PinGrant } from '@src/lib/vault/vault'
+import { walletsRecord } from '@src/lib/wallet/wallet'
+import { clearTemporaryFiles } from '@src/platform/files'
+import { becomeSoleInstance } from '@src/platform/sole-instance'
+
+import { device, recordQueue, vault } from './device'
+import { announceRecords, getRecord } from './records'
+import { emergencyPinsOf, useSecurity } from './security-status'
+import {
+  beginSession,
+  currentProfile,
+  endSession,
+  onLock,
+  type Profile,
+  useSession,
+} from './session'
+
+const ignore = () => undefined
+
+/** Changes to a profile's wallets span the keychain and the records: one at a time. */
+export const walletQueue = createQueue()
+
+/** Kept while a decoy without wallets has its PIN set-up still to come. */
+let untouchedDecoy: Grant | null = null
+
+onLock(() => {
+  untouchedDecoy = null
+  clearTemporaryFiles().catch(ignore)
+})
+
+/** Finds out what this device holds. Also the Retry of every trouble state. */
+export async function launch(): Promise<void> {
+  try {
+    await becomeSoleInstance(() => endSession('open-elsewhere'))
+    endSession(await vault.inspect())
+    clearTemporaryFiles().catch(ignore)
+  } catch {
+    endSession('unreadable')
+  }
+}
+
+async function missingSecretsOf({ records, keychain }: Profile) {
+  const missing: string[] = []
+  for (const id of secretIdsOf(records.get(walletsRecord))) {
+    // A failed read does not show that a secret is gone.
+    if (!(await keychain.hasSecret(id).catch(() => true))) missing.push(id)
+  }
+  return missing
+}
+
+async function openProfile(grant: Grant): Promise<void> {
+  const { role, slot } = grant
+  const { rows, crypto } = device
+  const chunks = new ChunkStore(rows, crypto, hexToBytes(slot.keys.records))
+  const profile: Profile = {
+    role,
+    records: await RecordStore.open(chunks, recordQueue, announceRecords),
+    keychain: new ProfileKeychain(device, slot.keys),
+  }
+  if ((await rows.get(FORMAT_ROW)) === null) {
+    await rows.set(FORMAT_ROW, String(FORMAT))
+  }
+  await recoverWallets(profile)
+  useSecurity.setState({
+    ...emergencyPinsOf(slot),
+    hasBiometrics: await vault.biometricCopy.belongsTo(slot.keys),
+    missingSecrets: await missingSecretsOf(profile),
+  })
+  const isEmpty = profile.records.get(walletsRecord).length === 0
+  untouchedDecoy = slot.isUntouched && isEmpty ? grant : null
+  beginSession(profile)
+
+  // What a crash left undone. If it fails, the next unlock tries again.
+  walletQueue(() => alignKeychain(profile)).catch(ignore)
+  profile.records.sweep().catch(ignore)
+}
+
+/** Erases both profiles, and starts again as a new install. */
+export async function eraseEverything(): Promise<void> {
+  endSession('starting')
+  // Behind any write that is under way, so that none lands after the wipe.
+  await walletQueue(() => recordQueue(() => vault.wipe())).catch(ignore)
+  await launch()
+}
+
+/** Rejects with the reason for a refusal; after the wipe PIN, with `Cancelled`. */
+export async function checkPin(
+  pin: string,
+  inside?: ProfileRole,
+): Promise<PinGrant> {
+  const outcome = await vault.enter(pin, inside)
+  if (outcome !== 'wipe') return outcome
+  await eraseEverything()
+  throw new Cancelled()
+}
+
+export async function unlockWithPin(pin: string): Promise<void> {
+  await openProfile(await checkPin(pin))
+}
+
+export async function unlockWithBiometrics(): Promise<void> {
+  await openProfile(await vault.enterByBiometrics('Unlock your wallet'))
+}
+
+/** An empty decoy asks for a PIN before its first wallet, as a new install does. */
+export const isPinSetUpDue = (): boolean =>
+  currentProfile()
+    ? untouchedDecoy !== null && getRecord(walletsRecord).length === 0
+    : ['fresh', 'keys-gone'].includes(useSession.getState().status)
+
+export async function setUpPin(pin: string): Promise<void> {
+  if (!untouchedDecoy) return openProfile(await vault.initialise(pin))
+  await vault.changePin(untouchedDecoy, pin)
+  untouchedDecoy = null
+}

@@ -1,0 +1,18 @@
+/**
+ * The phone that the mocks of the keychain and AsyncStorage share. It lives on
+ * the global object, so that it outlasts `jest.resetModules()` as a disk does.
+ */
+const blank = () => ({
+  keychain: new Map(),
+  rows: new Map(),
+  /** Called with `{ store, action, key }` before each step. Throw to fail the step. */
+  beforeStep: () => {},
+  /** What the next prompt meets: 'match', 'cancel' or 'invalidated'. */
+  finger: 'match',
+})
+
+const phone = (globalThis.testPhone ??= blank())
+
+const resetPhone = () => Object.assign(phone, blank())
+
+module.exports = { phone, resetPhone }

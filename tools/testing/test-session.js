@@ -1,0 +1,52 @@
+const { resetPhone } = require('./phone')
+
+const TEST_PIN = '135790'
+
+// Required on each call, so that these also work after `jest.resetModules()`.
+const state = name => require(`../../src/state/${name}`)
+
+let stopAnswering = () => {}
+
+/** Answers each authorisation sheet with the PIN, or backs out of it given null. */
+function answerSheetsWith(pin) {
+  const { useAuthorization, answerWithPin, cancelAuthorization } =
+    state('authorization')
+  stopAnswering()
+  stopAnswering = useAuthorization.subscribe(({ request }) => {
+    if (!request) return
+    if (pin === null) cancelAuthorization()
+    else answerWithPin(pin).catch(cancelAuthorization)
+  })
+}
+
+/** Locks, and waits for the writes that were under way. */
+async function lockTestSession() {
+  state('session').lock()
+  await state('unlock').walletQueue(async () => {})
+  await state('device').recordQueue(async () => {})
+}
+
+/** A new phone with a PIN set, unlocked and empty. Sheets get the right PIN. */
+async function unlockTestSession() {
+  await lockTestSession()
+  resetPhone()
+  await state('unlock').launch()
+  await state('unlock').setUpPin(TEST_PIN)
+  answerSheetsWith(TEST_PIN)
+}
+
+/** Locks and unlocks, so that all is read again from storage. */
+async function reopenTestSession(pin = TEST_PIN) {
+  await lockTestSession()
+  await state('unlock').launch()
+  await state('unlock').unlockWithPin(pin)
+  answerSheetsWith(pin)
+}
+
+module.exports = {
+  TEST_PIN,
+  answerSheetsWith,
+  lockTestSession,
+  reopenTestSession,
+  unlockTestSession,
+}
