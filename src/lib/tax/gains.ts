@@ -99,7 +99,8 @@ export async function disposalsOf(
     }
   }
 
-  for (const [sequence, confirmed] of transactions.entries()) {
+  let receipts = 0
+  for (const confirmed of transactions) {
     await breathe()
     const { txid, time } = confirmed
     for (const movement of movementsOf(confirmed)) {
@@ -112,7 +113,7 @@ export async function disposalsOf(
       const cost = entered
         ? enteredCost(entered, sats, prices, fiatCode)
         : marketCost(time, prices, fiatCode)
-      lotsOf(wallet).add({ txid, sequence, sats, ...cost })
+      lotsOf(wallet).add({ txid, sequence: receipts++, sats, ...cost })
     }
     onStep()
   }

@@ -5,7 +5,7 @@ export interface Lot {
   txid: string
   /** Unix seconds. */
   time: number
-  /** Its place in the chain's order, which settles equal times. */
+  /** Its place among all receipts, which settles equal times. */
   sequence: number
   sats: number
   /** Null when the price is missing. */
@@ -23,8 +23,17 @@ const isOlder = (a: Lot, b: Lot) =>
  */
 export class LotQueue {
   private readonly heap: Lot[] = []
+  private readonly bySequence = new Map<number, Lot>()
 
-  add(lot: Lot): void {
+  /** Parts of one lot that meet again in a wallet become one. */
+  add(part: Lot): void {
+    const known = this.bySequence.get(part.sequence)
+    if (known) {
+      known.sats += part.sats
+      return
+    }
+    const lot = { ...part }
+    this.bySequence.set(lot.sequence, lot)
     let at = this.heap.length
     while (at > 0) {
       const parent = this.heap[(at - 1) >> 1]
@@ -40,9 +49,10 @@ export class LotQueue {
     const [oldest] = this.heap
     if (!oldest) return null
     if (oldest.sats > sats) {
-      this.heap[0] = { ...oldest, sats: oldest.sats - sats }
+      oldest.sats -= sats
       return { ...oldest, sats }
     }
+    this.bySequence.delete(oldest.sequence)
     const last = this.heap.pop()
     if (last && this.heap.length > 0) this.sink(last)
     return oldest

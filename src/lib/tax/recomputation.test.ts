@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process'
+
+import { findProgram } from '../../../tools/find-program'
+import { pricesOf, randomBooks, seeded } from '../../../tools/testing/tax-books'
+import { formatDay, parseDay } from '../prices/day'
+import { exportFile } from './export-file'
+import { buildReport } from './report'
+
+const python = findProgram('python3')
+const SCRIPT = require.resolve('../../../tools/testing/recompute-tax.py')
+
+/** Rates on weekdays alone, and now and then no price. */
+function untidyPrices() {
+  const below = seeded(7)
+  const [btcUsd, USD, JPY] = [{}, {}, {}]
+  for (let day = parseDay('2022-10-01'); day < parseDay('2025-06-01'); day++) {
+    const date = formatDay(day)
+    if (below(25) > 0)
+      btcUsd[date] = `${16_000 + below(90_000)}.${10 + below(90)}`
+    if ([0, 6].includes(new Date(date).getUTCDay())) continue
+    USD[date] = `1.${1000 + below(999)}`
+    JPY[date] = `${140 + below(40)}.${10 + below(90)}`
+  }
+  return { btc: { USD: btcUsd }, perEur: { USD, JPY } }
+}
+
+if (!python) test.skip('the recomputation needs python3', () => {})
+else
+  test.each(['EUR', 'JPY'])(
+    'Python agrees with every cell of 1,000 transactions in %s',
+    async fiatCode => {
+      const { wallets, transactions } = randomBooks(
+        fiatCode.charCodeAt(0),
+        1000,
+      )
+      const prices = untidyPrices()
+      const files = {}
+      for (const layout of ['standard', 'gains']) {
+        const range = { first: null, last: null }
+        const request = {
+          network: 'mainnet',
+          walletId: null,
+          range,
+          fiatCode,
+          layout,
+        }
+        const report = await buildReport(wallets, pricesOf(prices), request)
+        files[layout] = (await exportFile(report)).content
+      }
+
+      const input = JSON.stringify({
+        ...files,
+        fiatCode,
+        prices,
+        transactions,
+        wallets: wallets.map(({ id, labels, notes }) => ({
+          id,
+          labels,
+          notes,
+        })),
+      })
+      const result = JSON.parse(
+        execFileSync(python, [SCRIPT], { input, encoding: 'utf8' }),
+      )
+      expect(result.differences).toEqual([])
+      expect(result.standard).toBeGreaterThan(1000)
+      expect(result.gains).toBeGreaterThan(500)
+    },
+  )
