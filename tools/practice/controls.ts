@@ -4,9 +4,9 @@ import { join } from 'node:path'
 import { z } from 'zod'
 
 import { NETWORK_IDS } from '../../src/lib/bitcoin/network'
+import type { SampleWallet } from '../../src/lib/chain/practice'
 import type { Backend } from './backend'
 import { type Reply, sendReply, type Site } from './http'
-import type { SampleWallet } from './sample-wallet'
 
 const FAUCET_SATS = 1_000_000
 

@@ -4,6 +4,7 @@ import { p2wpkh, Transaction } from '@scure/btc-signer'
 import { entropyToMnemonic, mnemonicToSeedSync } from 'bip39'
 
 import { NETWORKS } from '../../src/lib/bitcoin/network'
+import type { SampleWallet } from '../../src/lib/chain/practice'
 import type { Ledger, LedgerCoin } from './ledger'
 import { displayHash } from './transaction'
 
@@ -38,11 +39,6 @@ const STORY: Step[] = [
 ]
 
 const DAY = 86_400
-
-export interface SampleWallet {
-  phrase: string
-  labels: { txid: string; label: string }[]
-}
 
 const bytesFrom = (text: string, size: number) =>
   hex.decode(displayHash(Buffer.from(text))).subarray(0, size)

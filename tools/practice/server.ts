@@ -4,6 +4,7 @@ import * as net from 'node:net'
 import { text } from 'node:stream/consumers'
 import * as tls from 'node:tls'
 
+import type { SampleWallet } from '../../src/lib/chain/practice'
 import { Backend } from './backend'
 import { selfSignedCertificate } from './certificate'
 import { controls } from './controls'
@@ -11,7 +12,7 @@ import { electrumApi } from './electrum-api'
 import { esploraApi } from './esplora-api'
 import { sendReply, type Site } from './http'
 import { Ledger } from './ledger'
-import { playSampleWallet, type SampleWallet } from './sample-wallet'
+import { playSampleWallet } from './sample-wallet'
 
 interface PracticeOptions {
   /** Of the HTTP server; a free one by default. */

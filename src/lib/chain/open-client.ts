@@ -3,6 +3,7 @@ import { type ChainClient, ChainError } from './client'
 import { ElectrumClient } from './electrum/electrum-client'
 import type { OpenSocket } from './electrum/socket'
 import { EsploraClient } from './esplora/esplora-client'
+import { failingClient } from './failing-client'
 import type { ChainServer } from './server'
 
 export interface ClientContext {
@@ -21,9 +22,11 @@ export function openClient(
     return new EsploraClient({ ...context, url: server.url })
   }
   if (!openSocket) {
-    throw new ChainError(
-      'refused',
-      'A browser cannot reach an Electrum server. Use an Esplora address, which starts with https://, or the phone app.',
+    return failingClient(
+      new ChainError(
+        'refused',
+        'A browser cannot reach an Electrum server. Use an Esplora address, which starts with https://, or the phone app.',
+      ),
     )
   }
   return new ElectrumClient({ ...context, server, openSocket })

@@ -1,5 +1,4 @@
-import type { ChainClient } from './client'
-import { ChainError } from './client'
+import { type ChainClient, ChainError } from './client'
 import { keyFingerprint } from './electrum/key-fingerprint'
 import type { OpenSocket } from './electrum/socket'
 import { chainError, isChainError, TIMEOUT_MS } from './failures'

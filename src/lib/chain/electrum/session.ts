@@ -16,6 +16,7 @@ export interface ElectrumOptions {
   server: ElectrumServer
   network: NetworkId
   openSocket: OpenSocket
+  /** Also called with 0 when the server is dialled. */
   onRequests?: (count: number) => void
 }
 
@@ -58,6 +59,7 @@ export class Session {
   ) {
     const { host, port, tls, pinnedKey } = options.server
     const security = !tls ? 'none' : pinnedKey ? 'unverified' : 'verified'
+    options.onRequests?.(0)
     this.socket = options.openSocket(
       { host, port, security },
       {

@@ -1,0 +1,71 @@
+import { useState } from 'react'
+
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import {
+  type ChainServer,
+  type ElectrumServer,
+  serverAddress,
+} from '@src/lib/chain/server'
+import { parseServerAddress } from '@src/lib/chain/server-address'
+import { openSocket } from '@src/platform/socket'
+import { testAndUseServer } from '@src/state/server-choice'
+import { setCustomServer } from '@src/state/server-settings'
+
+import { useAction } from './use-action'
+
+export type ServerForm = ReturnType<typeof useServerForm>
+
+function understood(text: string): ChainServer | null {
+  try {
+    return parseServerAddress(text)
+  } catch {
+    return null
+  }
+}
+
+export function useServerForm(network: NetworkId, saved?: ChainServer) {
+  const [text, setText] = useState(saved ? serverAddress(saved) : '')
+  const [height, setHeight] = useState<number | null>(null)
+  const [unconfirmed, setUnconfirmed] = useState<ElectrumServer | null>(null)
+  const action = useAction((step: () => Promise<void>) => {
+    setHeight(null)
+    setUnconfirmed(null)
+    return step()
+  })
+  const savedKeyOf = (server: ChainServer) =>
+    saved?.kind === 'electrum' && serverAddress(saved) === serverAddress(server)
+      ? saved.pinnedKey
+      : null
+
+  async function test(server: ChainServer): Promise<void> {
+    const result = await testAndUseServer(network, server)
+    if (result.outcome === 'works') return setHeight(result.height)
+    const isConfirmed = result.server.pinnedKey === savedKeyOf(server)
+    return isConfirmed ? test(result.server) : setUnconfirmed(result.server)
+  }
+
+  return {
+    text,
+    setText(next: string) {
+      setText(next)
+      setHeight(null)
+      action.clearError()
+    },
+    /** The text as it is understood so far. */
+    typed: understood(text),
+    example: openSocket ? 'ssl://host:50002' : 'https://host/api',
+    hint: openSocket
+      ? 'Electrum (ssl://host:50002, host:50001:t) or Esplora (https://host/api).'
+      : 'An Esplora address that allows browsers (CORS). Electrum needs the phone app.',
+    busy: action.busy,
+    error: action.error,
+    /** Of the server that was just saved. */
+    height,
+    unknownKey: unconfirmed?.pinnedKey ?? null,
+    isKeyChanged: unconfirmed !== null && savedKeyOf(unconfirmed) !== null,
+    test: () => void action.run(() => test(parseServerAddress(text))),
+    trustKey: () => void (unconfirmed && action.run(() => test(unconfirmed))),
+    distrustKey: () => setUnconfirmed(null),
+    reset: () => void action.run(() => setCustomServer(network, null)),
+  }
+}

@@ -1,0 +1,45 @@
+import { base64 } from '@scure/base'
+import TcpSocket from 'react-native-tcp-socket'
+
+import type { OpenSocket } from '@src/lib/chain/electrum/socket'
+import { TIMEOUT_MS } from '@src/lib/chain/failures'
+
+/**
+ * Null in a browser. On Android, the host-name check of a `verified` connection
+ * comes from our patch to the library.
+ */
+export const openSocket: OpenSocket | null = (target, events) => {
+  const { host, port, security } = target
+  const options = {
+    host,
+    port,
+    connectTimeout: TIMEOUT_MS,
+    rejectUnauthorized: security !== 'unverified',
+  }
+  const tls =
+    security === 'none'
+      ? null
+      : TcpSocket.connectTLS(
+          options,
+          () => void greet().catch(() => events.onClose('TLS key unreadable')),
+        )
+  const socket = tls ?? TcpSocket.createConnection(options, () => void greet())
+
+  async function greet() {
+    socket.setNoDelay(true)
+    if (security !== 'unverified') return events.onOpen(null)
+    const { pubkey } = (await tls!.getPeerCertificate()) as { pubkey: string }
+    events.onOpen(base64.decode(pubkey))
+  }
+
+  socket.setEncoding('utf8')
+  socket.on('data', text => events.onData(text as string))
+  // The library passes the system's message, not an Error.
+  socket.on('error', reason => events.onClose(String(reason)))
+  socket.on('close', () => events.onClose(''))
+  return {
+    // A write to a closed socket throws; its close is already on the way.
+    write: text => void (socket.destroyed || socket.write(text)),
+    close: () => void socket.destroy(),
+  }
+}

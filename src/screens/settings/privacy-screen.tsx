@@ -1,0 +1,93 @@
+import { format } from 'date-fns'
+import { View } from 'react-native'
+
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { Row } from '@src/components/kit/row'
+import { SectionTitle } from '@src/components/kit/section-title'
+import { SwitchRow } from '@src/components/kit/switch-row'
+import { Text } from '@src/components/kit/text'
+import { NETWORKS, type NetworkId } from '@src/lib/bitcoin/network'
+import type { LoggedConnection } from '@src/lib/chain/connection-log'
+import {
+  type ChainServer,
+  serverAddress,
+  serverHost,
+} from '@src/lib/chain/server'
+
+import { describeServer } from './server-words'
+
+interface PrivacyScreenProps {
+  servers: { network: NetworkId; server: ChainServer | null }[]
+  connections: LoggedConnection[]
+  isOfflineMode: boolean
+  onOfflineMode: (isOn: boolean) => void
+  error: string | null
+  onServer: (network: NetworkId) => void
+  onBack: () => void
+}
+
+function describeConnection(connection: LoggedConnection) {
+  const { purpose, network, requests, lastAt } = connection
+  const reason =
+    purpose === 'test' ? 'Server test' : `${NETWORKS[network].label} wallets`
+  const count = `${requests} ${requests === 1 ? 'request' : 'requests'}`
+  return `${reason} · ${count} · last at ${format(lastAt, 'HH:mm:ss')}`
+}
+
+export function PrivacyScreen(props: PrivacyScreenProps) {
+  const { servers, connections } = props
+  return (
+    <Page
+      title="Privacy"
+      intro="Everything happens on this device. The app talks to one chain server for each network, and sends nothing to its makers."
+      onBack={props.onBack}
+    >
+      <SwitchRow
+        label="Offline mode"
+        detail="Stops even that. You can still receive, sign and export; balances stay as they are."
+        value={props.isOfflineMode}
+        onChange={props.onOfflineMode}
+      />
+      <Notice tone="danger">{props.error}</Notice>
+
+      <View>
+        <SectionTitle>
+          {servers.length === 1 ? 'The server' : 'The servers'}
+        </SectionTitle>
+        {servers.map(({ network, server }) => (
+          <Row
+            key={network}
+            icon="server"
+            label={server ? serverHost(server) : 'None chosen'}
+            detail={`${NETWORKS[network].label}${server ? ` · ${describeServer(server)}` : ''}`}
+            onPress={() => props.onServer(network)}
+          />
+        ))}
+        <Row
+          icon="eye"
+          label="What it can learn"
+          detail="Your IP address, when you open the app, and your wallets' addresses, used and unused. From those: your balances, your payments, and that the wallets belong together."
+        />
+        <Row
+          icon="eye-off"
+          label="What it never gets"
+          detail="Your phrase, keys, xpubs, PINs, labels or tax files. It cannot spend, though a dishonest one could show a wrong balance. To trust no one, run your own."
+        />
+      </View>
+
+      <View>
+        <SectionTitle>Connections since you unlocked</SectionTitle>
+        {connections.length === 0 && <Text tone="muted">None.</Text>}
+        {connections.map((connection, at) => (
+          <Row
+            key={at}
+            label={serverAddress(connection.server)}
+            detail={describeConnection(connection)}
+            last={at === connections.length - 1}
+          />
+        ))}
+      </View>
+    </Page>
+  )
+}

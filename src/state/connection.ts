@@ -1,0 +1,88 @@
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import { type ChainClient, ChainError } from '@src/lib/chain/client'
+import { failingClient } from '@src/lib/chain/failing-client'
+import { chainError } from '@src/lib/chain/failures'
+import { openClient } from '@src/lib/chain/open-client'
+import {
+  type ChainServer,
+  publicServer,
+  type ServerSettings,
+} from '@src/lib/chain/server'
+import { watchConnectivity } from '@src/platform/connectivity'
+import { openSocket } from '@src/platform/socket'
+
+import { logTraffic } from './connection-log'
+import { practice } from './practice'
+import { subscribeToRecords } from './records'
+import { getServerSettings } from './server-settings'
+import { currentProfile } from './session'
+
+const clients = new Map<NetworkId, ChainClient>()
+const listeners = new Set<() => void>()
+let hasNetwork = true
+
+const circumstances = () => [currentProfile(), getServerSettings(), hasNetwork]
+let lastCircumstances = circumstances()
+
+/** No client outlives the profile, the settings or the network that it was made under. */
+function review() {
+  const now = circumstances()
+  if (now.every((value, at) => value === lastCircumstances[at])) return
+  lastCircumstances = now
+  clients.forEach(client => client.close())
+  clients.clear()
+  for (const listener of [...listeners]) listener()
+}
+
+subscribeToRecords(review)
+watchConnectivity(isConnected => {
+  hasNetwork = isConnected
+  review()
+})
+
+/** Called when the clients handed out so far are closed: ask for new ones. */
+export function onConnectionChange(listener: () => void): () => void {
+  listeners.add(listener)
+  return () => void listeners.delete(listener)
+}
+
+/** False in airplane mode, and while the offline switch is on. */
+export const isOnline = (): boolean =>
+  hasNetwork && !getServerSettings().offline
+
+export const defaultServer = (network: NetworkId): ChainServer | null =>
+  network === 'regtest' && practice
+    ? practice.server
+    : publicServer(network, openSocket !== null)
+
+export const chosenServer = (settings: ServerSettings, network: NetworkId) =>
+  settings.custom[network] ?? defaultServer(network)
+
+function newClient(network: NetworkId): ChainClient {
+  const settings = getServerSettings()
+  if (settings.offline) {
+    const message =
+      'Offline mode is on. Turn it off in Settings, under Privacy.'
+    return failingClient(new ChainError('offline', message))
+  }
+  if (!hasNetwork || !currentProfile()) {
+    return failingClient(chainError('offline'))
+  }
+  const server = chosenServer(settings, network)
+  if (!server) {
+    const message =
+      'This network has no default server. Choose one in Settings.'
+    return failingClient(new ChainError('refused', message))
+  }
+  const onRequests = logTraffic({ server, network, purpose: 'wallets' })
+  return openClient(server, { network, openSocket, onRequests })
+}
+
+/** The shared client of the network's chosen server. Offline, its calls reject with 'offline'. */
+export function chainClient(network: NetworkId): ChainClient {
+  // Another listener may hear of a change before `review` does.
+  review()
+  const client = clients.get(network) ?? newClient(network)
+  clients.set(network, client)
+  return client
+}
