@@ -75,6 +75,9 @@ export function useScanner({
     failure,
     busy,
     onCode,
+    take,
+    clearFailure: () => setFailure(null),
+    submit: (text: string) => take(() => classify(text, options)),
     paste: () => take(async () => classify(await readClipboard(), options)),
     openFile: () =>
       take(async () =>

@@ -137,5 +137,8 @@ export function gatherAccounts<Entry>(
       new AppError('no-account', 'This export has no account that can be used.')
     )
   }
-  return { kind: 'accounts', accounts: [...accounts.values()], isTypeKnown }
+  const likeliestFirst = ADDRESS_TYPE_IDS.flatMap(type =>
+    [...accounts.values()].filter(({ addressType }) => addressType === type),
+  )
+  return { kind: 'accounts', accounts: likeliestFirst, isTypeKnown }
 }

@@ -10,3 +10,7 @@ export const SIGNER_IDS = [
 ] as const
 
 export type SignerId = (typeof SIGNER_IDS)[number]
+
+/** The signer that a route's parameter names, if any. */
+export const signerIdOf = (text: string | undefined): SignerId | null =>
+  SIGNER_IDS.find(id => id === text) ?? null

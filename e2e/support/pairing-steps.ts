@@ -1,0 +1,74 @@
+import { expect, type Page } from '@playwright/test'
+
+// Each step starts on the Import page, and the importing ones end as the scan begins.
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click()
+
+/** Opens a signer's own pairing steps. `name` is as in the signer table. */
+export async function chooseSigner(page: Page, name: string) {
+  await press(page, /^Hardware signer/)
+  await press(page, new RegExp(`^${name}`))
+  await expect(page.getByRole('heading', { name })).toBeVisible()
+}
+
+/** Answers the file picker that a button opens. */
+export async function openFile(
+  page: Page,
+  button: string,
+  content: string | Uint8Array,
+) {
+  const chooser = page.waitForEvent('filechooser')
+  await press(page, button)
+  await (
+    await chooser
+  ).setFiles({
+    name: 'file',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  })
+}
+
+/** Puts a text on the clipboard and presses Paste. */
+export async function paste(page: Page, text: string) {
+  await page.evaluate(value => navigator.clipboard.writeText(value), text)
+  await press(page, 'Paste')
+}
+
+/** Call `camera.show(frames)` first. */
+export async function pairByCamera(page: Page, name: string) {
+  await chooseSigner(page, name)
+  await press(page, 'Scan the code')
+  await press(page, 'They match')
+}
+
+export async function pairByFile(
+  page: Page,
+  name: string,
+  content: string | Uint8Array,
+) {
+  await chooseSigner(page, name)
+  const byFile = page.getByRole('radio', { name: 'File' })
+  if (await byFile.isVisible()) await byFile.click()
+  await openFile(page, 'Open the file', content)
+  await press(page, 'They match')
+}
+
+export async function enterKey(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Xpub or descriptor' }).fill(text)
+  await press(page, 'Continue')
+}
+
+/** A watch-only wallet with no signer, from an xpub or a descriptor. */
+export async function importKey(page: Page, text: string) {
+  await press(page, /^Xpub or descriptor/)
+  await enterKey(page, text)
+  await press(page, 'Import wallet')
+}
+
+/** Call `camera.show(frames)` first. */
+export async function importKeyByCamera(page: Page) {
+  await press(page, /^Xpub or descriptor/)
+  await press(page, 'Scan')
+  await press(page, 'Import wallet')
+}

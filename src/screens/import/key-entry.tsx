@@ -1,0 +1,79 @@
+import { useForm } from '@tanstack/react-form'
+import { View } from 'react-native'
+
+import { Button } from '@src/components/kit/button'
+import { Page } from '@src/components/kit/page'
+import { TextField } from '@src/components/kit/text-field'
+import { ScanNotice } from '@src/components/scan-notice'
+
+interface KeyEntryProps {
+  failure: unknown
+  busy: boolean
+  onEdit: () => void
+  onSubmit: (text: string) => void
+  onPaste: () => void
+  onScan: () => void
+  onFile: () => void
+  onBack: () => void
+}
+
+export function KeyEntry({ failure, busy, ...on }: KeyEntryProps) {
+  const form = useForm({
+    defaultValues: { text: '' },
+    onSubmit: ({ value }) => on.onSubmit(value.text),
+  })
+  const other = {
+    variant: 'secondary',
+    compact: true,
+    disabled: busy,
+    className: 'grow',
+  } as const
+  return (
+    <Page
+      title="Xpub or descriptor"
+      intro="This wallet will show your coins and prepare payments. Signing them takes a device that has the keys."
+      onBack={on.onBack}
+      footer={
+        <form.Subscribe selector={state => state.values.text.trim() === ''}>
+          {isEmpty => (
+            <Button
+              label="Continue"
+              busy={busy}
+              disabled={isEmpty}
+              onPress={form.handleSubmit}
+            />
+          )}
+        </form.Subscribe>
+      }
+    >
+      <form.Field name="text">
+        {field => (
+          <TextField
+            label="Xpub or descriptor"
+            placeholder="zpub… or wpkh([…]xpub…)"
+            multiline
+            numberOfLines={5}
+            // A phrase may be typed here by mistake.
+            secret
+            value={field.state.value}
+            onChangeText={text => {
+              field.handleChange(text)
+              on.onEdit()
+            }}
+          />
+        )}
+      </form.Field>
+      <ScanNotice failure={failure} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button {...other} label="Scan" icon="scan" onPress={on.onScan} />
+        <Button
+          {...other}
+          label="Paste"
+          icon="clipboard"
+          onPress={on.onPaste}
+        />
+        <Button {...other} label="File" icon="file" onPress={on.onFile} />
+      </View>
+    </Page>
+  )
+}
