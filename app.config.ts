@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   scheme: 'bitcoin-hardware-wallet',
   version,
   orientation: 'portrait',
+  icon: './src/assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
   ios: {
@@ -46,6 +47,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: {
+      backgroundColor: '#634CFF',
+      foregroundImage: './src/assets/adaptive-icon.png',
+      monochromeImage: './src/assets/adaptive-icon.png',
+    },
     allowBackup: false,
     permissions: androidPermissions(
       'INTERNET',
@@ -70,13 +76,26 @@ const config: ExpoConfig = {
       'WRITE_SETTINGS',
     ),
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './src/assets/favicon.png',
+  },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-localization',
     'react-native-quick-crypto',
     '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
     ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [

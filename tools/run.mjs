@@ -10,7 +10,7 @@ function buildForPhone(command, args) {
   const isStoreBuild = process.env.APP_VARIANT === 'production'
   run('tsx', [
     'tools/prices/main.ts',
-    ...(isStoreBuild ? ['--require-fresh'] : []),
+    isStoreBuild ? '--require-fresh' : '--best-effort',
   ])
   run('expo', [command, ...args])
 }

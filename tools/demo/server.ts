@@ -1,12 +1,14 @@
-import { once } from 'node:events'
-import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
-
+import { startPractice } from '../practice/server'
+import { signerSite } from '../signer/site'
 import { appSite } from './app-site'
 
-export async function startDemo() {
-  const server = createServer(appSite).listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  const { port } = server.address() as AddressInfo
-  return { url: `http://localhost:${port}`, close: () => server.close() }
-}
+/** The practice chain, the stand-in signer and the web build, on one loopback port. */
+export const startDemo = (options: Parameters<typeof startPractice>[0] = {}) =>
+  startPractice({
+    ...options,
+    fallback: (request, response) =>
+      (/^\/signer(\/|\?|$)/.test(request.url ?? '') ? signerSite : appSite)(
+        request,
+        response,
+      ),
+  })

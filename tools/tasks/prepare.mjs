@@ -22,6 +22,5 @@ export function installDependencies() {
 
 /** Generates what the app imports but the repository does not hold. Downloads nothing. */
 export function prepareSource() {
-  if (!existsSync(join(ROOT, 'tools/prices/main.ts'))) return
   run('tsx', ['tools/prices/main.ts', '--offline'])
 }

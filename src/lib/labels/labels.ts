@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import type { RecordKind } from '../storage/record-kind'
-import type { Coin } from '../wallet/view'
+import type { Coin, WalletTx, WalletView } from '../wallet/view'
 
 export type LabelType = 'tx' | 'addr' | 'output' | 'input' | 'xpub' | 'pubkey'
 
@@ -52,6 +52,18 @@ export const coinLabel = (labels: Labels, coin: Coin): string =>
   labelOf(labels, 'output', coin.outpoint) ||
   labelOf(labels, 'tx', coin.txid) ||
   labelOf(labels, 'addr', coin.address)
+
+/** A receipt without a label of its own shows that of the address it paid. */
+export function txLabel(
+  labels: Labels,
+  view: WalletView,
+  tx: WalletTx,
+): string {
+  const own = labelOf(labels, 'tx', tx.txid)
+  if (own || tx.direction !== 'in') return own
+  const slot = tx.outputs.find(output => output.slot)?.slot
+  return slot ? labelOf(labels, 'addr', view.addressOf(slot)) : ''
+}
 
 /** An empty text removes the label, and leaves a freeze as it is. */
 export function withLabel(

@@ -1,0 +1,51 @@
+import { coinLabel, isFrozen, type Labels } from '../labels/labels'
+import { inOrder, type Order, parseSearch } from './search'
+import type { Coin } from './view'
+
+export type CoinFilter = 'all' | 'spendable' | 'frozen' | 'pending' | 'labelled'
+
+export const sortCoins = (coins: readonly Coin[], order: Order) =>
+  inOrder(
+    order === 'newest' || order === 'oldest'
+      ? [...coins].sort((a, b) => a.confirmations - b.confirmations)
+      : coins,
+    order,
+    coin => coin.sats,
+  )
+
+export type CoinHold = 'frozen' | 'reserved' | 'immature'
+
+/** Why a coin cannot go into a new payment, or null if it can. */
+export function coinHold(
+  coin: Coin,
+  labels: Labels,
+  reserved: ReadonlySet<string>,
+): CoinHold | null {
+  if (isFrozen(labels, coin.outpoint)) return 'frozen'
+  if (reserved.has(coin.outpoint)) return 'reserved'
+  return coin.immature ? 'immature' : null
+}
+
+/** Searches labels, addresses, outpoints and amounts. */
+export function filterCoins(
+  sorted: readonly Coin[],
+  { search: typed, filter }: { search: string; filter: CoinFilter },
+  { labels, reserved }: { labels: Labels; reserved: ReadonlySet<string> },
+): readonly Coin[] {
+  const search = parseSearch(typed)
+  if (!search && filter === 'all') return sorted
+  const passes: Record<CoinFilter, (coin: Coin) => boolean> = {
+    all: () => true,
+    spendable: coin => coinHold(coin, labels, reserved) === null,
+    frozen: coin => isFrozen(labels, coin.outpoint),
+    pending: coin => coin.height === null,
+    labelled: coin => coinLabel(labels, coin) !== '',
+  }
+  const matches = (coin: Coin) =>
+    !search ||
+    search.inCode(coin.address) ||
+    search.inCode(coin.outpoint) ||
+    search.inAmount(coin.sats) ||
+    search.inText(coinLabel(labels, coin))
+  return sorted.filter(coin => passes[filter](coin) && matches(coin))
+}

@@ -1,0 +1,55 @@
+import { RECEIVE } from '../bitcoin/account'
+import { AppError } from '../errors'
+import type { BitcoinUnit } from '../money/format'
+import { parseAmount } from '../spend/amount'
+import { DUST_LIMIT } from '../spend/fees'
+import type { WalletView } from './view'
+
+export interface PaymentRequest {
+  sats?: number
+  label: string
+}
+
+/** The amount to ask for; undefined for an empty field. */
+export function requestedSats(
+  text: string,
+  unit: BitcoinUnit,
+  locale: string,
+): number | undefined {
+  if (!text.trim()) return undefined
+  const amount = parseAmount(text, unit, locale)
+  if (amount.unit === 'fiat' || amount.sats < DUST_LIMIT) {
+    throw new AppError('dust', `Ask for at least ${DUST_LIMIT} sats.`)
+  }
+  return amount.sats
+}
+
+/** A block's time may lie this far before the moment it was mined. */
+const BLOCK_TIME_SLACK = 2 * 60 * 60
+
+export interface Arrival {
+  sats: number
+  isPending: boolean
+}
+
+/** What has reached a receive address since it was shown (Unix seconds), and still stands. */
+export function arrivalAt(
+  view: WalletView,
+  index: number,
+  shownAt: number,
+): Arrival | null {
+  if (!view.usedIndexes[RECEIVE].has(index)) return null
+  const arrival = { sats: 0, isPending: false }
+  for (const { status, time, outputs } of view.history) {
+    const isPending = status.state === 'pending'
+    const isRecent =
+      status.state === 'confirmed' && time >= shownAt - BLOCK_TIME_SLACK
+    if (!isPending && !isRecent) continue
+    for (const { slot, sats } of outputs) {
+      if (slot?.branch !== RECEIVE || slot.index !== index) continue
+      arrival.sats += sats
+      arrival.isPending ||= isPending
+    }
+  }
+  return arrival.sats > 0 ? arrival : null
+}

@@ -1,0 +1,85 @@
+import { View } from 'react-native'
+
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { Row } from '@src/components/kit/row'
+import {
+  describeCounts,
+  type ImportCounts,
+} from '@src/lib/labels/import-counts'
+
+interface LabelsScreenProps {
+  count: number
+  imported: ImportCounts | null
+  busy: boolean
+  error: string | null
+  onImport: () => void
+  onSave: () => void
+  /** Where the system can share. */
+  onShare?: () => void
+  onTaxExport: () => void
+  onBack: () => void
+}
+
+export function LabelsScreen({
+  count,
+  imported,
+  busy,
+  error,
+  onImport,
+  onSave,
+  onShare,
+  onTaxExport,
+  onBack,
+}: LabelsScreenProps) {
+  return (
+    <Page
+      title="Labels"
+      onBack={onBack}
+      intro={`This wallet has ${count} label${count === 1 ? '' : 's'}. A BIP329 file carries labels and frozen coins to and from Sparrow, Cove and other wallets.`}
+    >
+      <Notice tone="danger">{error}</Notice>
+      {imported && (
+        <Notice tone="success" title={describeCounts(imported)}>
+          {[
+            imported.kept > 0 &&
+              'Kept labels appear once this wallet sees what they name.',
+            imported.skipped > 0 && 'Skipped lines were not valid BIP329.',
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </Notice>
+      )}
+      <View>
+        <Row
+          icon="download"
+          label="Import a label file"
+          detail="An imported label replaces yours, unless it is empty."
+          disabled={busy}
+          onPress={onImport}
+        />
+        <Row
+          icon="upload"
+          label="Save a label file"
+          detail="The file is not encrypted, and names your transactions."
+          disabled={busy}
+          onPress={onSave}
+        />
+        {onShare && (
+          <Row
+            icon="share"
+            label="Share a label file"
+            disabled={busy}
+            onPress={onShare}
+          />
+        )}
+        <Row
+          icon="file-text"
+          label="Export transactions as CSV"
+          last
+          onPress={onTaxExport}
+        />
+      </View>
+    </Page>
+  )
+}

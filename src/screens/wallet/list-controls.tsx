@@ -1,0 +1,78 @@
+import { useState } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { Chips } from '@src/components/kit/chips'
+import { ChoiceSheet } from '@src/components/kit/choice-sheet'
+import { IconButton } from '@src/components/kit/icon-button'
+import { SearchField } from '@src/components/kit/search-field'
+import type { Order } from '@src/lib/wallet/search'
+
+const ORDER_OPTIONS: { value: Order; label: string }[] = [
+  { value: 'newest', label: 'Newest first' },
+  { value: 'oldest', label: 'Oldest first' },
+  { value: 'largest', label: 'Largest first' },
+  { value: 'smallest', label: 'Smallest first' },
+]
+
+export interface ListQuery<Filter> {
+  search: string
+  filter: Filter
+  order: Order
+}
+
+export const WHOLE_LIST = {
+  search: '',
+  filter: 'all',
+  order: 'newest',
+} as const
+
+interface ListControlsProps<Filter> {
+  searchLabel: string
+  filters: { value: Filter; label: string }[]
+  query: ListQuery<Filter>
+  onChange: (query: ListQuery<Filter>) => void
+}
+
+export function ListControls<Filter extends string>({
+  searchLabel,
+  filters,
+  query,
+  onChange,
+}: ListControlsProps<Filter>) {
+  const [sorting, setSorting] = useState(false)
+  return (
+    <View className="gap-1 pt-3">
+      <View className="flex-row items-center gap-1 pl-4 pr-2">
+        <View className="flex-1">
+          <SearchField
+            label={searchLabel}
+            value={query.search}
+            onChangeText={search => onChange({ ...query, search })}
+          />
+        </View>
+        <IconButton icon="sort" label="Sort" onPress={() => setSorting(true)} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4"
+      >
+        <Chips
+          label="Filter"
+          options={filters}
+          value={query.filter}
+          onChange={filter => onChange({ ...query, filter })}
+        />
+      </ScrollView>
+      <ChoiceSheet
+        visible={sorting}
+        title="Sort"
+        options={ORDER_OPTIONS}
+        value={query.order}
+        onChange={order => onChange({ ...query, order })}
+        onClose={() => setSorting(false)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react'
+
+import { Button } from '@src/components/kit/button'
+import { useKit } from '@src/components/kit/kit-context'
+import { Notice } from '@src/components/kit/notice'
+import { Sheet } from '@src/components/kit/sheet'
+import { TextField } from '@src/components/kit/text-field'
+import { useAction } from '@src/hooks/use-action'
+import { MAX_TYPED_LABEL } from '@src/lib/labels/labels'
+import { UNIT_LABELS } from '@src/lib/money/format'
+import { amountText } from '@src/lib/spend/amount'
+import { type PaymentRequest, requestedSats } from '@src/lib/wallet/receiving'
+
+interface RequestFormProps {
+  request: PaymentRequest
+  onSave: (request: PaymentRequest) => Promise<void>
+  onClose: () => void
+}
+
+export function RequestSheet({
+  visible,
+  ...form
+}: RequestFormProps & { visible: boolean }) {
+  return (
+    <Sheet visible={visible} title="Amount and label" onClose={form.onClose}>
+      <RequestForm {...form} />
+    </Sheet>
+  )
+}
+
+function RequestForm({ request, onSave, onClose }: RequestFormProps) {
+  const { unit, locale } = useKit()
+  const [amount, setAmount] = useState(
+    request.sats ? amountText({ unit, sats: request.sats }, locale) : '',
+  )
+  const [label, setLabel] = useState(request.label)
+  const store = useAction(async (sats: number | undefined) => {
+    await onSave({ sats, label })
+    onClose()
+  })
+  const check = useAction(() => store.run(requestedSats(amount, unit, locale)))
+
+  return (
+    <>
+      <TextField
+        label="Amount"
+        placeholder="Optional"
+        inputMode={unit === 'btc' ? 'decimal' : 'numeric'}
+        right={UNIT_LABELS[unit]}
+        value={amount}
+        onChangeText={text => {
+          setAmount(text)
+          check.clearError()
+        }}
+        error={check.error ?? undefined}
+      />
+      <TextField
+        label="Label"
+        placeholder="Optional"
+        hint="Whoever scans the code can read it. It also labels the payment here."
+        maxLength={MAX_TYPED_LABEL}
+        value={label}
+        onChangeText={setLabel}
+      />
+      <Notice tone="danger">{store.error}</Notice>
+      <Button label="Update the code" busy={check.busy} onPress={check.run} />
+    </>
+  )
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list'
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react'
+
+import { Button } from '@src/components/kit/button'
+import { EmptyState } from '@src/components/kit/empty-state'
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import { type Labels, txLabel } from '@src/lib/labels/labels'
+import {
+  filterHistory,
+  type HistoryFilter,
+  sortHistory,
+} from '@src/lib/wallet/history-query'
+import type { WalletView } from '@src/lib/wallet/view'
+
+import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
+import { TransactionRow } from './transaction-row'
+
+const FILTERS: { value: HistoryFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'sent', label: 'Sent' },
+  { value: 'received', label: 'Received' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'labelled', label: 'Labelled' },
+]
+
+interface TransactionsTabProps {
+  overview: ReactNode
+  view: WalletView
+  labels: Labels
+  network: NetworkId
+  onOpen: (txid: string) => void
+  onReceive: () => void
+  onRefresh: () => void
+}
+
+export function TransactionsTab({
+  overview,
+  view,
+  labels,
+  network,
+  onOpen,
+  onReceive,
+  onRefresh,
+}: TransactionsTabProps) {
+  const [query, setQuery] = useState<ListQuery<HistoryFilter>>(WHOLE_LIST)
+  // The field answers a keystroke at once; the list follows.
+  const { search, filter, order } = useDeferredValue(query)
+  const sorted = useMemo(() => sortHistory(view, order), [view, order])
+  const shown = useMemo(
+    () => filterHistory(sorted, { search, filter }, { view, labels, network }),
+    [sorted, search, filter, view, labels, network],
+  )
+  const hasHistory = view.history.length > 0
+
+  return (
+    <FlashList
+      data={shown}
+      extraData={labels}
+      keyExtractor={tx => tx.txid}
+      renderItem={({ item }) => (
+        <TransactionRow
+          tx={item}
+          label={txLabel(labels, view, item)}
+          onOpen={onOpen}
+        />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={false}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <>
+          {overview}
+          {hasHistory && (
+            <ListControls
+              searchLabel="Search transactions"
+              filters={FILTERS}
+              query={query}
+              onChange={setQuery}
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        hasHistory ? (
+          <EmptyState
+            icon="search"
+            title="Nothing matches"
+            message="Search by label, amount, txid or a whole address, or choose another filter."
+          />
+        ) : (
+          <EmptyState
+            icon="inbox"
+            title="No transactions yet"
+            message="Payments appear here as soon as they are sent."
+          >
+            <Button
+              label="Show my address"
+              variant="secondary"
+              onPress={onReceive}
+            />
+          </EmptyState>
+        )
+      }
+    />
+  )
+}

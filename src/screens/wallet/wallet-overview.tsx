@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { FiatAmount } from '@src/components/fiat-amount'
+import { Amount } from '@src/components/kit/amount'
+import { useKit } from '@src/components/kit/kit-context'
+import { RoundAction } from '@src/components/kit/round-action'
+import { Tabs } from '@src/components/kit/tabs'
+import { Text } from '@src/components/kit/text'
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import { formatSats } from '@src/lib/money/format'
+import type { Balance } from '@src/lib/wallet/view'
+
+export const WALLET_TABS = [
+  { value: 'transactions', label: 'Transactions' },
+  { value: 'coins', label: 'Coins' },
+  { value: 'receive', label: 'Receive' },
+] as const
+
+export type WalletTab = (typeof WALLET_TABS)[number]['value']
+
+interface WalletOverviewProps {
+  network: NetworkId
+  /** Null until the first sync. */
+  balance: Balance | null
+  notices: ReactNode
+  tab: WalletTab
+  onTab: (tab: WalletTab) => void
+  onSend: () => void
+  onKeys: () => void
+  onSettings: () => void
+  /** On the practice chain alone. */
+  onFaucet?: () => void
+}
+
+/** What stands above every tab: the balance, the actions and the notices. */
+export function WalletOverview({
+  network,
+  balance,
+  notices,
+  tab,
+  onTab,
+  onSend,
+  onKeys,
+  onSettings,
+  onFaucet,
+}: WalletOverviewProps) {
+  return (
+    <View>
+      <View className="items-center gap-1 rounded-b-3xl bg-accent-tint px-4 pb-5 pt-2">
+        {balance ? (
+          <>
+            <Amount variant="display" sats={balance.total} testID="balance" />
+            <FiatAmount sats={balance.total} network={network} withSource />
+            <BalancePart sats={balance.pending} state="pending" />
+            <BalancePart sats={balance.immature} state="not yet spendable" />
+          </>
+        ) : (
+          <Text variant="title" tone="muted">
+            Not synced yet
+          </Text>
+        )}
+        <View className="mt-4 flex-row justify-evenly self-stretch">
+          <RoundAction icon="arrow-up-right" label="Send" onPress={onSend} />
+          <RoundAction icon="qr" label="Export key" onPress={onKeys} />
+          {onFaucet && (
+            <RoundAction icon="droplet" label="Faucet" onPress={onFaucet} />
+          )}
+          <RoundAction icon="sliders" label="Manage" onPress={onSettings} />
+        </View>
+      </View>
+      <View className="gap-2 px-4 pt-2">{notices}</View>
+      <View className="px-4">
+        <Tabs options={WALLET_TABS} value={tab} onChange={onTab} />
+      </View>
+    </View>
+  )
+}
+
+function BalancePart({ sats, state }: { sats: number; state: string }) {
+  const { unit, locale } = useKit()
+  if (sats === 0) return null
+  return (
+    <Text variant="small" tone="muted" tabular center>
+      {`${formatSats(sats, unit, locale)} ${state}`}
+    </Text>
+  )
+}
