@@ -1,6 +1,6 @@
 import { equalBytes } from '@noble/curves/utils.js'
 import { sha256 } from '@noble/hashes/sha2.js'
-import { createBase58check } from '@scure/base'
+import { createBase58check, hex } from '@scure/base'
 import { HARDENED_OFFSET } from '@scure/bip32'
 
 import {
@@ -17,6 +17,23 @@ import { AppError } from '../../errors'
 import { badProof, type Card } from './card'
 
 const base58check = createBase58check(sha256)
+
+export type CardAccount = Account & { origin: KeyOrigin }
+
+/** What a card tells without its CVC. */
+export interface CardFacts {
+  publicKey: string
+  firmware: string
+  hasKey: boolean
+  backups: number
+}
+
+export const factsOf = ({ status }: Card): CardFacts => ({
+  publicKey: hex.encode(status.pubkey),
+  firmware: status.ver,
+  hasKey: Boolean(status.path),
+  backups: status.num_backups,
+})
 
 /** A card's path has hardened steps only. */
 export function cardPath(path: string): number[] {
@@ -73,7 +90,7 @@ export async function readAccount(
   cvc: string,
   network: NetworkId,
   ourChainCode?: Uint8Array,
-): Promise<Account> {
+): Promise<CardAccount> {
   const { fingerprint, chainCode } = await readMaster(card, cvc)
   if (ourChainCode && !equalBytes(chainCode, ourChainCode)) throw badProof()
   const { addressType, index } = chooseAccount(card.status.path ?? [], network)

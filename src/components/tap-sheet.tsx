@@ -1,0 +1,29 @@
+import { View } from 'react-native'
+
+import { cancelTap, systemShowsTap } from '@src/platform/nfc'
+import { useTapMessage } from '@src/state/nfc'
+
+import { Button } from './kit/button'
+import { IconDisc } from './kit/icon-disc'
+import { Sheet } from './kit/sheet'
+import { Text } from './kit/text'
+
+/** Guides an NFC tap where the system draws nothing. Render it on any screen that taps. */
+export function TapSheet() {
+  const message = useTapMessage()
+  return (
+    <Sheet
+      visible={message !== null && !systemShowsTap}
+      title="Ready to tap"
+      onClose={cancelTap}
+    >
+      <View className="items-center gap-4 py-2">
+        <IconDisc icon="nfc" tone="accent" size={96} />
+        <Text center aria-live="polite">
+          {message}
+        </Text>
+      </View>
+      <Button label="Cancel" variant="secondary" onPress={cancelTap} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,164 @@
+import { base64 } from '@scure/base'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+
+import { FileButtons } from '@src/components/file-buttons'
+import { Button } from '@src/components/kit/button'
+import { CopyButton } from '@src/components/kit/copy-button'
+import { EmptyState } from '@src/components/kit/empty-state'
+import { Loading } from '@src/components/kit/loading'
+import { Notice } from '@src/components/kit/notice'
+import { Segmented } from '@src/components/kit/segmented'
+import { Steps } from '@src/components/kit/steps'
+import { useAction } from '@src/hooks/use-action'
+import type { ExportedPsbt } from '@src/hooks/use-exported-psbt'
+import { SIGNERS, type Transport } from '@src/lib/signers/signer-table'
+
+import { DraftPage, type DraftProps } from './draft-page'
+import { PaymentRow } from './payment-row'
+import { QrPanel } from './qr-panel'
+import { type SignerProps, SignerRows } from './signer-rows'
+
+const TRANSPORTS = {
+  qr: { label: 'QR code', reply: 'Scan reply', icon: 'scan' },
+  nfc: { label: 'NFC', reply: 'Read reply', icon: 'nfc' },
+  file: { label: 'File', reply: 'Open signed file', icon: 'folder' },
+} as const
+
+interface SignHubScreenProps extends DraftProps, SignerProps {
+  transports: Transport[]
+  transport: Transport
+  /** As it goes out over `transport`. */
+  psbt: ExportedPsbt
+  /** With every previous transaction, for the clipboard. */
+  wholePsbt: Uint8Array | null
+  fileName: string
+  onChangeTransport: (transport: Transport) => void
+  onWriteTag: (psbt: Uint8Array) => Promise<void>
+  onTakeReply: (from: Transport | 'clipboard') => unknown
+}
+
+export function SignHubScreen(props: SignHubScreenProps) {
+  const { signerId, account, transports, transport, psbt, wholePsbt } = props
+  const signer = SIGNERS[signerId]
+  const reply = useAction(props.onTakeReply)
+  const text = useMemo(() => wholePsbt && base64.encode(wholePsbt), [wholePsbt])
+
+  const guide = (
+    <>
+      <PaymentRow {...props} />
+      <Steps steps={signer.signing[transport] ?? []} />
+    </>
+  )
+  const footer = account.origin && (
+    <>
+      <Notice tone="danger">{reply.error}</Notice>
+      <View className="flex-row gap-2">
+        <CopyButton
+          label="Copy PSBT"
+          text={text ?? ''}
+          disabled={!text}
+          className="flex-1"
+        />
+        <Button
+          label="Paste reply"
+          icon="clipboard"
+          variant="secondary"
+          className="flex-1"
+          onPress={() => reply.run('clipboard')}
+        />
+      </View>
+      <Button
+        label={TRANSPORTS[transport].reply}
+        icon={TRANSPORTS[transport].icon}
+        busy={reply.busy}
+        onPress={() => reply.run(transport)}
+      />
+    </>
+  )
+
+  return (
+    <DraftPage
+      {...props}
+      title={
+        signerId === 'other' ? 'Sign the payment' : `Sign with ${signer.name}`
+      }
+      footer={footer}
+    >
+      {account.origin && transports.length > 1 && (
+        <Segmented
+          label="Send it by"
+          options={transports.map(value => ({
+            value,
+            label: TRANSPORTS[value].label,
+          }))}
+          value={transport}
+          onChange={next => {
+            reply.clearError()
+            props.onChangeTransport(next)
+          }}
+        />
+      )}
+      <Notice tone="danger">{psbt.error}</Notice>
+      {!psbt.bytes ? (
+        account.origin &&
+        !psbt.error && <Loading label="Preparing the transaction" />
+      ) : transport === 'qr' && signer.qr ? (
+        <QrPanel key={signerId} psbt={psbt.bytes} signer={signer.qr}>
+          {guide}
+        </QrPanel>
+      ) : (
+        <>
+          {transport === 'nfc' ? (
+            <TagPanel psbt={psbt.bytes} onWriteTag={props.onWriteTag} />
+          ) : (
+            <FilePanel psbt={psbt.bytes} name={props.fileName} />
+          )}
+          {guide}
+        </>
+      )}
+      <SignerRows {...props} />
+    </DraftPage>
+  )
+}
+
+function FilePanel({ psbt, name }: { psbt: Uint8Array; name: string }) {
+  return (
+    <EmptyState icon="file" title={name} message="It holds no private key.">
+      <FileButtons
+        file={{ name, mimeType: 'application/octet-stream', content: psbt }}
+      />
+    </EmptyState>
+  )
+}
+
+function TagPanel({
+  psbt,
+  onWriteTag,
+}: { psbt: Uint8Array } & Pick<SignHubScreenProps, 'onWriteTag'>) {
+  const [isSent, setSent] = useState(false)
+  const write = useAction(async () => {
+    await onWriteTag(psbt)
+    setSent(true)
+  })
+  return (
+    <EmptyState
+      icon={isSent ? 'check' : 'nfc'}
+      tone={isSent ? 'success' : 'accent'}
+      title={isSent ? 'The signer has it' : 'It takes two taps'}
+      message={
+        isSent
+          ? 'Approve it there, then read the reply.'
+          : 'One sends the transaction, the other reads the reply.'
+      }
+    >
+      <Button
+        label={isSent ? 'Send again' : 'Send to signer'}
+        variant="secondary"
+        busy={write.busy}
+        onPress={write.run}
+      />
+      <Notice tone="danger">{write.error}</Notice>
+    </EmptyState>
+  )
+}
