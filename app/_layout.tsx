@@ -1,7 +1,86 @@
 import '../global.css'
 
-import { Stack } from 'expo-router'
+import { type ErrorBoundaryProps, Stack } from 'expo-router'
+import { type ReactNode, useEffect } from 'react'
+
+import { ActivitySensor } from '@src/components/activity-sensor'
+import { AuthorizationSheet } from '@src/components/authorization-sheet'
+import { DamageSheet } from '@src/components/damage-sheet'
+import { IdleWarning } from '@src/components/idle-warning'
+import { KitProvider } from '@src/components/kit/kit-provider'
+import { PrivacyCover } from '@src/components/privacy-cover'
+import { isTrouble, TroubleScreen } from '@src/screens/lock/trouble-screen'
+import { noteActivity, startAutoLock } from '@src/state/auto-lock'
+import { practice } from '@src/state/practice'
+import { lock, useSession } from '@src/state/session'
+import { launch } from '@src/state/unlock'
+
+function Themed({ children }: { children: ReactNode }) {
+  const { theme, unit, locale } = {
+    theme: 'system',
+    unit: 'btc',
+    locale: 'en-US',
+  } as const
+  return (
+    <KitProvider
+      theme={theme}
+      unit={unit}
+      locale={locale}
+      networkMark={practice && 'Practice network: these coins have no value'}
+    >
+      {children}
+    </KitProvider>
+  )
+}
+
+/** Shows nothing of the error, whose text might quote a secret. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  useEffect(lock, [])
+  return (
+    <Themed>
+      <TroubleScreen trouble="crash" onAction={retry} />
+    </Themed>
+  )
+}
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />
+  const status = useSession(state => state.status)
+  const isUnlocked = status === 'unlocked'
+  const isOpen = isUnlocked || status === 'fresh'
+  useEffect(() => void launch(), [])
+  useEffect(startAutoLock, [])
+
+  // A guarded route does not exist, for a deep link either, and its screens unmount.
+  return (
+    <ActivitySensor onActivity={noteActivity}>
+      <Themed>
+        <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={status === 'locked'}>
+            <Stack.Screen name="(locked)/lock" />
+          </Stack.Protected>
+          <Stack.Protected guard={isTrouble(status)}>
+            <Stack.Screen name="(locked)/trouble" />
+          </Stack.Protected>
+          <Stack.Protected guard={isOpen}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+          <Stack.Protected guard={isOpen || status === 'keys-gone'}>
+            <Stack.Screen name="set-pin" />
+          </Stack.Protected>
+          <Stack.Protected guard={isUnlocked}>
+            <Stack.Screen name="(unlocked)" />
+          </Stack.Protected>
+        </Stack>
+        {isUnlocked && (
+          <>
+            <AuthorizationSheet />
+            <DamageSheet />
+            <IdleWarning />
+          </>
+        )}
+      </Themed>
+      <PrivacyCover />
+    </ActivitySensor>
+  )
 }

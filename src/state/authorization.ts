@@ -3,9 +3,8 @@ import { create } from 'zustand'
 import { Cancelled } from '@src/lib/errors'
 import type { Grant, PinGrant } from '@src/lib/vault/vault'
 
-import { vault } from './device'
+import { checkBiometrics, useSecurity } from './security-status'
 import { onLock, requireProfile } from './session'
-import { useSecurity } from './security-status'
 import { checkPin } from './unlock'
 
 interface Request {
@@ -59,12 +58,7 @@ export async function answerWithPin(pin: string): Promise<void> {
 
 export async function answerWithBiometrics(): Promise<void> {
   const { request } = useAuthorization.getState()
-  if (!request?.allowsBiometrics) return
-  try {
-    request.grant(await vault.enterByBiometrics(request.reason))
-  } finally {
-    if (!(await vault.biometricCopy.exists())) {
-      useSecurity.setState({ hasBiometrics: false })
-    }
+  if (request?.allowsBiometrics) {
+    request.grant(await checkBiometrics(request.reason))
   }
 }

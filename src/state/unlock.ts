@@ -19,7 +19,11 @@ import { becomeSoleInstance } from '@src/platform/sole-instance'
 
 import { device, recordQueue, vault } from './device'
 import { announceRecords, getRecord } from './records'
-import { emergencyPinsOf, useSecurity } from './security-status'
+import {
+  checkBiometrics,
+  emergencyPinsOf,
+  useSecurity,
+} from './security-status'
 import {
   beginSession,
   currentProfile,
@@ -112,8 +116,14 @@ export async function unlockWithPin(pin: string): Promise<void> {
   await openProfile(await checkPin(pin))
 }
 
+/** Finds out whether the lock screen should offer biometrics. */
+export async function offerBiometrics(): Promise<void> {
+  const hasBiometrics = await vault.biometricCopy.exists().catch(() => false)
+  if (!currentProfile()) useSecurity.setState({ hasBiometrics })
+}
+
 export async function unlockWithBiometrics(): Promise<void> {
-  await openProfile(await vault.enterByBiometrics('Unlock your wallet'))
+  await openProfile(await checkBiometrics('Unlock your wallet'))
 }
 
 /** An empty decoy asks for a PIN before its first wallet, as a new install does. */

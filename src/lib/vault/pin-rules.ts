@@ -15,9 +15,3 @@ export function isOneSlipApart(a: string, b: string): boolean {
   const [first, second] = differing as [number, number]
   return a[first] === b[second] && a[second] === b[first]
 }
-
-/** As in `0:30` or `16:00`. */
-export function formatWait(ms: number): string {
-  const seconds = Math.ceil(ms / 1000)
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
-}

@@ -9,7 +9,7 @@ import { BiometricCopy } from './biometric-copy'
 import { type Condition, conditionOf, slotsItem } from './condition'
 import { type Device, FORMAT, FORMAT_ROW, ITEMS } from './device'
 import { writeAndCheck } from './keychain-item'
-import { formatWait, isOneSlipApart, requirePin } from './pin-rules'
+import { isOneSlipApart, requirePin } from './pin-rules'
 import {
   parseSlotTable,
   PinKey,
@@ -53,6 +53,9 @@ const plainSlot = (keys: ProfileKeys): ProfileSlot => ({
   wipePin: null,
   isUntouched: false,
 })
+
+const lockedOut = () =>
+  new AppError('locked-out', 'Too many tries. Wait, then enter your PIN again.')
 
 const pinTaken = () =>
   new AppError('pin-taken', 'That PIN cannot be used. Choose a different one.')
@@ -127,7 +130,7 @@ export class Vault {
         if (mayWipe && (await this.attempts.takeWipeTry())) {
           if ((await this.try(pin)).match?.role === 'wipe') return 'wipe'
         }
-        throw this.lockedOut()
+        throw lockedOut()
       }
       const { pinKey, match } = await this.try(pin, () =>
         this.attempts.countFailure(),
@@ -149,7 +152,7 @@ export class Vault {
 
   /** Setting an emergency PIN removes the copy, so its profile has none. */
   async enterByBiometrics(reason: string): Promise<Grant> {
-    if (this.waitMs() > 0) throw this.lockedOut()
+    if (this.waitMs() > 0) throw lockedOut()
     const { role, keys } = await this.biometricCopy.read(reason)
     return { role, slot: plainSlot(keys) }
   }
@@ -222,11 +225,6 @@ export class Vault {
     return this.queue(() => wipe(this.device))
   }
 
-  private lockedOut(): AppError {
-    const wait = formatWait(this.waitMs())
-    return new AppError('locked-out', `Too many tries. Try again in ${wait}.`)
-  }
-
   private async read() {
     const secret = await this.device.keychain.get(ITEMS.deviceSecret)
     const table = parseSlotTable(await slotsItem(this.device).read())
@@ -254,7 +252,7 @@ export class Vault {
 
   private tryNew(pin: string) {
     requirePin(pin)
-    if (this.waitMs() > 0) throw this.lockedOut()
+    if (this.waitMs() > 0) throw lockedOut()
     return this.try(pin, () => this.attempts.countNewPin())
   }
 }

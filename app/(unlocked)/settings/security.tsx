@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import { useBiometricsAvailable } from '@src/hooks/use-biometrics-available'
+import { useLockOut } from '@src/hooks/use-lock-out'
+import { useRecord } from '@src/hooks/use-record'
+import { useWallets } from '@src/hooks/use-wallets'
+import { autoLockRecord } from '@src/lib/vault/auto-lock'
+import type { SlotRole } from '@src/lib/vault/slots'
+import { NewPinScreen } from '@src/screens/lock/new-pin-screen'
+import { PIN_WORDING } from '@src/screens/security/pin-wording'
+import { SecurityScreen } from '@src/screens/security/security-screen'
+import { setAutoLock } from '@src/state/auto-lock'
+import {
+  beginPinChange,
+  clearEmergencyPin,
+  setBiometrics,
+} from '@src/state/security'
+import { useSecurity } from '@src/state/security-status'
+import { lock } from '@src/state/session'
+
+interface PinChange {
+  role: SlotRole
+  store: (pin: string) => Promise<void>
+}
+
+export default function SecurityRoute() {
+  const status = useSecurity()
+  const autoLock = useRecord(autoLockRecord)
+  const unbacked = useWallets().filter(w => w.kind === 'hot' && !w.verified)
+  const isBiometricsAvailable = useBiometricsAvailable()
+  const waitSeconds = useLockOut()
+  const [change, setChange] = useState<PinChange | null>(null)
+  const [news, setNews] = useState<string | null>(null)
+
+  if (change) {
+    const { done, ...wording } = PIN_WORDING[change.role]
+    return (
+      <NewPinScreen
+        {...wording}
+        waitSeconds={waitSeconds}
+        onChosen={async pin => {
+          await change.store(pin)
+          setNews(done)
+          setChange(null)
+        }}
+        onBack={() => setChange(null)}
+      />
+    )
+  }
+  return (
+    <SecurityScreen
+      {...status}
+      isBiometricsAvailable={isBiometricsAvailable}
+      unbackedCount={unbacked.length}
+      autoLock={autoLock}
+      news={news}
+      onBiometrics={setBiometrics}
+      onAutoLock={setAutoLock}
+      onChoosePin={async role => {
+        setNews(null)
+        setChange({ role, store: await beginPinChange(role) })
+      }}
+      onClearPin={async role => {
+        await clearEmergencyPin(role)
+        setNews(`The ${role} PIN was cleared.`)
+      }}
+      onLock={lock}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,25 @@
+import { Redirect, router } from 'expo-router'
+import { useState } from 'react'
+
+import { setupDestination } from '@src/hooks/use-begin-setup'
+import { useLockOut } from '@src/hooks/use-lock-out'
+import { NewPinScreen } from '@src/screens/lock/new-pin-screen'
+import { isPinSetUpDue, setUpPin } from '@src/state/unlock'
+
+export default function SetPinRoute() {
+  const [isDue, setDue] = useState(isPinSetUpDue)
+  const waitSeconds = useLockOut()
+  if (!isDue) return <Redirect href={setupDestination()} />
+  return (
+    <NewPinScreen
+      name="PIN"
+      explanation="Six digits that unlock this app and approve each payment. Nobody can reset them for you."
+      waitSeconds={waitSeconds}
+      onChosen={async pin => {
+        await setUpPin(pin)
+        setDue(false)
+      }}
+      onBack={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+    />
+  )
+}

@@ -1,0 +1,21 @@
+import { StyleSheet, useColorScheme, View } from 'react-native'
+
+import { usePresence } from '@src/state/auto-lock'
+
+import { AppMark } from './kit/app-mark'
+import { PALETTES } from './kit/colors'
+
+/** What the app switcher shows in place of a balance or a phrase. */
+export function PrivacyCover() {
+  const isCovered = usePresence(state => state.isCovered)
+  const { page } = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light']
+  return isCovered ? (
+    <View
+      testID="privacy-cover"
+      className="items-center justify-center"
+      style={[StyleSheet.absoluteFill, { backgroundColor: page }]}
+    >
+      <AppMark size={72} />
+    </View>
+  ) : null
+}

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react'
+
+import { canUseBiometrics } from '@src/platform/biometrics'
+
+export function useBiometricsAvailable(): boolean {
+  const [isAvailable, setAvailable] = useState(false)
+  useEffect(() => {
+    canUseBiometrics().then(setAvailable, () => undefined)
+  }, [])
+  return isAvailable
+}

@@ -1,0 +1,86 @@
+import { create } from 'zustand'
+
+import { type AutoLock, autoLockRecord } from '@src/lib/vault/auto-lock'
+import { onPresenceChange, type Presence } from '@src/platform/presence'
+import { isSystemUiOpen } from '@src/platform/system-ui'
+
+import { device } from './device'
+import { getRecord, updateRecords } from './records'
+import { currentProfile, lock, onUnlock } from './session'
+
+const WARNING_SECONDS = 15
+
+export const usePresence = create(() => ({
+  /** The app is out of sight or in the app switcher. */
+  isCovered: false,
+  isInFront: true,
+  /** The last seconds before an idle lock, or null. */
+  secondsToLock: null as number | null,
+}))
+
+/**
+ * The wall clock can be set back, and the other one stops while a phone sleeps,
+ * so whichever has run further counts.
+ */
+function stopwatch(): () => number {
+  const [wall, uptime] = [Date.now(), device.uptime()]
+  return () =>
+    Math.max(Math.abs(Date.now() - wall), device.uptime() - uptime) / 1000
+}
+
+let secondsIdle = () => 0
+let away: { seconds: () => number; isForSystemUi: boolean } | null = null
+
+export function noteActivity(): void {
+  secondsIdle = stopwatch()
+  if (usePresence.getState().secondsToLock !== null) {
+    usePresence.setState({ secondsToLock: null })
+  }
+}
+
+function lockIfDue(): void {
+  const { idleSeconds, awaySeconds } = getRecord(autoLockRecord)
+  if (!currentProfile() || (!away && isSystemUiOpen())) return noteActivity()
+  if (away) {
+    // A picker excuses an absence, but not an endless one.
+    const limit = away.isForSystemUi ? idleSeconds : awaySeconds
+    if (away.seconds() >= limit) lock()
+    return
+  }
+  const left = Math.ceil(idleSeconds - secondsIdle())
+  if (left <= 0) lock()
+  else if (left <= WARNING_SECONDS)
+    usePresence.setState({ secondsToLock: left })
+}
+
+function follow(presence: Presence): void {
+  const isForSystemUi = isSystemUiOpen()
+  if (presence === 'background') {
+    away ??= { seconds: stopwatch(), isForSystemUi }
+  }
+  if (away) lockIfDue()
+  if (presence === 'active' && away) {
+    away = null
+    noteActivity()
+  }
+  usePresence.setState({
+    isInFront: presence === 'active',
+    isCovered: away !== null || (presence === 'inactive' && !isForSystemUi),
+  })
+}
+
+/** Locks in the background and when idle, until the returned function is called. */
+export function startAutoLock(): () => void {
+  const timer = setInterval(lockIfDue, 1000)
+  const stops = [onPresenceChange(follow), onUnlock(noteActivity)]
+  return () => {
+    clearInterval(timer)
+    stops.forEach(stop => stop())
+  }
+}
+
+export const setAutoLock = (change: Partial<AutoLock>): Promise<void> =>
+  updateRecords(edit => {
+    const old = edit.get(autoLockRecord)
+    edit.set(autoLockRecord, undefined, { ...old, ...change })
+  })
