@@ -44,7 +44,7 @@ export async function syncAccount(options: SyncOptions): Promise<void> {
 }
 
 /** These spoil one address. Any other failure would meet the next request too. */
-const isLocalFailure = (error: unknown) =>
+export const isLocalFailure = (error: unknown): boolean =>
   isChainError(error, 'history-too-large', 'not-found', 'bad-reply')
 
 class SyncRun {

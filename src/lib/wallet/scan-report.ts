@@ -1,0 +1,27 @@
+import type { Account } from '../bitcoin/account'
+import { viewOf } from './build-view'
+import type { AccountScan } from './discovery'
+
+/** What the scan of an account has found so far. */
+export interface ScanReport {
+  account: Account
+  fraction: number
+  isComplete: boolean
+  /** Also true when that history could not be read. */
+  hasHistory: boolean
+  balance: number
+  transactionCount: number
+}
+
+export async function reportOf(scan: AccountScan): Promise<ScanReport> {
+  const { account, fraction, isComplete } = scan
+  const view = await viewOf(scan.facts)
+  return {
+    account,
+    fraction: isComplete ? 1 : fraction,
+    isComplete,
+    hasHistory: view.usedIndexes.some(used => used.size > 0),
+    balance: view.balance.total,
+    transactionCount: view.history.length,
+  }
+}

@@ -1,0 +1,133 @@
+import { create } from 'zustand'
+
+import type { Account } from '@src/lib/bitcoin/account'
+import { forgetDerivedKeys } from '@src/lib/bitcoin/derive'
+import { Cancelled } from '@src/lib/errors'
+import { viewOf } from '@src/lib/wallet/build-view'
+import { FactStore } from '@src/lib/wallet/fact-store'
+import type { Facts } from '@src/lib/wallet/facts'
+import type { WalletView } from '@src/lib/wallet/view'
+import { walletsRecord } from '@src/lib/wallet/wallet'
+import { isSameAccount } from '@src/lib/wallet/wallet-list'
+import {
+  type Broadcast,
+  walletSummaryRecord,
+} from '@src/lib/wallet/wallet-records'
+
+import { loadRecord, updateRecords } from './records'
+import { onLock, watchSession } from './session'
+import { getWallet, onWalletDeleted, requireWallet } from './wallets'
+
+/** A refresh that changes nothing but the time is stored at most this often. */
+const RESTAMP_MS = 60_000
+
+/** The latest view of each wallet whose cache is in memory. */
+export const useWalletViews = create<Record<string, WalletView | undefined>>(
+  () => ({}),
+)
+
+interface Commit {
+  /** A sync has just been completed. */
+  isSynced?: boolean
+  broadcast?: Broadcast
+}
+
+/** A wallet's facts in memory, tied to the session that opened them. */
+export class OpenWallet {
+  private shownRevision = -1
+
+  constructor(
+    readonly id: string,
+    readonly facts: Facts,
+    private readonly store: FactStore,
+    /** False after a lock, or once the wallet is deleted. */
+    readonly isOpen: () => boolean,
+  ) {}
+
+  /** Hands the screens the current view. */
+  async show(): Promise<WalletView> {
+    const { revision } = this.facts
+    const view = await viewOf(this.facts)
+    if (!this.isOpen()) throw new Cancelled()
+    if (revision > this.shownRevision) {
+      this.shownRevision = revision
+      useWalletViews.setState({ [this.id]: view })
+    }
+    return view
+  }
+
+  save({ isSynced, broadcast }: Commit = {}): Promise<void> {
+    return this.store.save(this.facts, (edit, view) => {
+      if (broadcast) this.store.keepBroadcast(edit, broadcast)
+      // Facts that no server has answered for would turn a lost cache into a zero.
+      if (!this.facts.tip) return
+      const old = edit.get(walletSummaryRecord, this.id)
+      const balance = view.balance.total
+      const age = Math.abs(Date.now() - Date.parse(old.updatedAt ?? ''))
+      const isFresh = age < RESTAMP_MS && balance === old.balance
+      const updatedAt =
+        isSynced && !isFresh ? new Date().toISOString() : old.updatedAt
+      edit.set(walletSummaryRecord, this.id, { balance, updatedAt })
+    })
+  }
+}
+
+const opened = new Map<string, Promise<OpenWallet>>()
+let handedOver: { account: Account; facts: Facts }[] = []
+
+/** What an import has fetched. A wallet of such an account that has no cache starts from it. */
+export function handOverFacts(scans: typeof handedOver): void {
+  handedOver = scans
+}
+
+async function open(id: string): Promise<OpenWallet> {
+  const { account } = requireWallet(id)
+  const scan = handedOver.find(scan => isSameAccount(scan.account, account))
+  const isSessionOpen = watchSession()
+  const isOpen = () => isSessionOpen() && getWallet(id) !== undefined
+  const store = new FactStore(
+    {
+      async load(kind, scope) {
+        if (!isSessionOpen()) throw new Cancelled()
+        return loadRecord(kind, scope)
+      },
+      async update(change) {
+        if (!isSessionOpen()) throw new Cancelled()
+        return updateRecords(edit => {
+          // Checked in the queue, where a deletion may have gone first.
+          const wallets = edit.get(walletsRecord)
+          if (!wallets.some(wallet => wallet.id === id)) throw new Cancelled()
+          change(edit)
+        })
+      },
+    },
+    id,
+  )
+  const stored = await store.load()
+  const isBlank = !stored.tip && stored.transactions.length === 0
+  const facts = scan && isBlank ? scan.facts : stored
+  const wallet = new OpenWallet(id, facts, store, isOpen)
+  await wallet.show()
+  return wallet
+}
+
+export function openWallet(id: string): Promise<OpenWallet> {
+  const known = opened.get(id)
+  if (known) return known
+  const opening = open(id)
+  opened.set(id, opening)
+  opening.catch(() => opened.get(id) === opening && opened.delete(id))
+  return opening
+}
+
+onWalletDeleted(({ id }) => {
+  opened.delete(id)
+  useWalletViews.setState({ [id]: undefined })
+})
+
+onLock(() => {
+  opened.clear()
+  handedOver = []
+  useWalletViews.setState({}, true)
+  forgetDerivedKeys()
+})
