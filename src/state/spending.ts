@@ -1,0 +1,146 @@
+import { hex } from '@scure/base'
+
+import { CHANGE } from '@src/lib/bitcoin/account'
+import { deriveAddress } from '@src/lib/bitcoin/derive'
+import { masterKeyOf } from '@src/lib/bitcoin/master-key'
+import { AppError, Cancelled } from '@src/lib/errors'
+import { isFrozen, type Labels } from '@src/lib/labels/labels'
+import type { SpendContext } from '@src/lib/spend/compose'
+import {
+  type Draft,
+  draftsRecord,
+  isOpen,
+  type OpenDraft,
+  outpointsOf,
+  reservingDrafts,
+  standingsOf,
+} from '@src/lib/spend/draft'
+import { fundsOf } from '@src/lib/spend/funds'
+import { signWithMaster } from '@src/lib/spend/hot-sign'
+import { buildPsbt } from '@src/lib/spend/psbt'
+import { changeOf, type Spend } from '@src/lib/spend/spend'
+import { nextUnusedIndex } from '@src/lib/wallet/unused-index'
+import type { WalletView } from '@src/lib/wallet/view'
+import type { HotWallet, Wallet } from '@src/lib/wallet/wallet'
+import { cryptoSuite } from '@src/platform/crypto'
+
+import { broadcastDraft } from './broadcast'
+import { newId, updateRecords } from './records'
+import { withSecret } from './secrets'
+import { watchSession } from './session'
+import { getWalletView, revealAddress } from './wallet-views'
+import { requireWallet } from './wallets'
+
+/** What a new transaction may use, beside the drafts that reserve coins and change addresses. */
+export async function spendContextOf(
+  { account }: Wallet,
+  view: WalletView,
+  labels: Labels,
+  drafts: readonly Draft[],
+): Promise<SpendContext> {
+  const reserving = reservingDrafts(drafts, view)
+  const taken = reserving.flatMap(
+    ({ spend }) => changeOf(spend)?.slot?.index ?? [],
+  )
+  const index = nextUnusedIndex(view, CHANGE, taken)
+  const slot = { branch: CHANGE, index } as const
+  const [high = 0, low = 0] = cryptoSuite.randomBytes(2)
+  const frozen = (outpoint: string) => isFrozen(labels, outpoint)
+  return {
+    addressType: account.addressType,
+    funds: await fundsOf(view, frozen, outpointsOf(reserving)),
+    change: { script: deriveAddress(account, slot).script, slot },
+    shuffle: high * 256 + low,
+  }
+}
+
+export interface Proposal extends Pick<
+  Draft,
+  'spend' | 'purpose' | 'label' | 'replaces'
+> {
+  /** The ids of drafts on the same coins, which this one takes the place of. */
+  supersedes: string[]
+}
+
+const signWithPhrase = (
+  { secretId, account }: HotWallet,
+  spend: Spend,
+  psbt: Uint8Array,
+) =>
+  withSecret(secretId, 'Confirm to send', async secret => {
+    const master = await masterKeyOf(secret, account.network, cryptoSuite)
+    try {
+      return await signWithMaster(master, account, spend, psbt)
+    } finally {
+      master.wipePrivateData()
+    }
+  })
+
+/** Stores the draft, unless its coins were taken while the user was reviewing it. */
+async function saveDraft(
+  walletId: string,
+  draft: OpenDraft,
+  supersedes: string[],
+) {
+  const view = await getWalletView(walletId)
+  const change = changeOf(draft.spend)?.slot
+  if (change) await revealAddress(walletId, change)
+  await updateRecords(edit => {
+    requireWallet(walletId)
+    const others = edit
+      .get(draftsRecord, walletId)
+      .filter(other => !isOpen(other) || !supersedes.includes(other.id))
+    const reserved = outpointsOf(reservingDrafts(others, view))
+    if (
+      standingsOf([draft], view)[0]!.kind !== 'open' ||
+      draft.spend.inputs.some(({ outpoint }) => reserved.has(outpoint))
+    ) {
+      throw new AppError(
+        'coins-taken',
+        'Another transaction has taken one of these coins, so nothing was sent. Check the wallet’s transactions before you try again.',
+      )
+    }
+    edit.set(draftsRecord, walletId, [...others, draft])
+  })
+}
+
+/**
+ * Makes a reviewed spend a draft and returns its id. A hot wallet signs it,
+ * stores the signed bytes, and only then tries the server; the draft's state
+ * says how that went.
+ */
+export async function commitSpend(
+  walletId: string,
+  { supersedes, ...proposal }: Proposal,
+): Promise<string> {
+  const wallet = requireWallet(walletId)
+  const isUnlocked = watchSession()
+  const view = await getWalletView(walletId)
+  const psbt = await buildPsbt(wallet.account, proposal.spend, txid =>
+    view.rawTransaction(txid),
+  )
+  const unsigned = {
+    ...proposal,
+    id: newId(),
+    createdAt: new Date().toISOString(),
+    psbt: cryptoSuite.toText(psbt, 'base64'),
+  }
+  if (!isUnlocked()) throw new Cancelled()
+  if (wallet.kind !== 'hot') {
+    await saveDraft(walletId, { ...unsigned, state: 'draft' }, supersedes)
+    return unsigned.id
+  }
+  const { txid, raw } = await signWithPhrase(wallet, proposal.spend, psbt)
+  if (!isUnlocked()) throw new Cancelled()
+  const signed = { txid, raw: hex.encode(raw) }
+  await saveDraft(
+    walletId,
+    { ...unsigned, state: 'signed', signed },
+    supersedes,
+  )
+  await broadcastDraft(walletId, unsigned.id).catch(error => {
+    // Staying on Review would invite a second payment; the draft's screen offers the retry.
+    if (error instanceof Cancelled) throw error
+  })
+  return unsigned.id
+}
