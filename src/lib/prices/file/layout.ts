@@ -50,6 +50,16 @@ const isFigure = (cell: string) => looksLikeNumber(cell) || isBlank(cell)
 const isHeadingRow = ({ cells }: GridRow) =>
   cells.length > 1 && !cells.some(looksLikeNumber) && !cells.some(looksLikeDate)
 
+const knownHeadings = (cells: string[]) =>
+  new Set(
+    cells.filter(
+      cell =>
+        DATE_HEADING.test(cell) ||
+        isPriceHeading(cell) ||
+        currencyOfHeading(cell),
+    ),
+  ).size
+
 export function findLayout(grid: GridRow[]): Layout {
   let headingsAt = -1
   for (const [at, row] of grid.slice(0, MAX_TITLE_ROWS).entries()) {
@@ -60,9 +70,8 @@ export function findLayout(grid: GridRow[]): Layout {
       (cell, column) => cell && !dated.includes(column) && isFigure(cell),
     )
     if (dated.length === 0 || !hasFigure) {
-      // A line of units or tickers may follow the headings.
-      const isBetter =
-        !headings.some(isPriceHeading) || row.cells.some(isPriceHeading)
+      // Titles may stand above the headings, and units or tickers below them.
+      const isBetter = knownHeadings(row.cells) >= knownHeadings(headings)
       if (isHeadingRow(row) && isBetter) headingsAt = at
       continue
     }

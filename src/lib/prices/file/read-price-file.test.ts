@@ -82,6 +82,11 @@ test.each([
   ],
   ["a spreadsheet's day numbers", 'Date,Close\n45321,42952.61\n45322,42580.5'],
   ['two-digit years', 'Date,Close\n1/30/24,42952.61\n1/31/24,42580.5'],
+  ['exponents', 'Date,Close\n2024-01-30,4.295261E+04\n2024-01-31,425805e-1'],
+  [
+    'more lines of headings',
+    'Details,Values\nDate,Close\n,$\n2024-01-30,42952.61\n2024-01-31,42580.5',
+  ],
   [
     'JSON objects',
     '{"data":{"ohlc":[{"timestamp":"1706572800","close":"42952.61"},{"timestamp":"1706659200","close":"42580.5"}]}}',
@@ -133,6 +138,14 @@ test.each([
 ])('asks for the %s of %j', async (topic, content, answer, figure) => {
   expect((await open(content)).question.topic).toBe(topic)
   expect(await figures(content, { [topic]: answer })).toEqual([figure])
+})
+
+test('takes rates with their units for rates', async () => {
+  const { reading } = await open(
+    'Date,USD,GBP\n2024-01-31,1.0837 USD,8.5435E-01',
+  )
+  expect(reading.part).toBe('perEur')
+  expect(reading.table.perEur.GBP.values).toBe('0.85435')
 })
 
 test('counts the lines that it leaves out', async () => {

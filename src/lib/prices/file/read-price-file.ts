@@ -14,7 +14,7 @@ import {
   priceColumns,
   type Layout,
 } from './layout'
-import { isBlank, readNumber, type DecimalMark } from './numbers'
+import { isBlank, readFigure, type DecimalMark } from './numbers'
 import { ask, Unanswered, type Answers, type Question } from './questions'
 import { badCell, priceFileError } from './refusals'
 import { datedRows, decimalMarkOf, type DatedRow } from './rows'
@@ -40,13 +40,17 @@ interface Column {
 }
 
 /** A euro has always cost about a dollar, and since 2011 a bitcoin has not. */
-function holdsEuroRates(columns: Column[], rows: DatedRow[]): boolean {
+function holdsEuroRates(
+  columns: Column[],
+  rows: DatedRow[],
+  mark: DecimalMark,
+): boolean {
   const dollar = columns.find(column => column.fiatCode === 'USD')
   return (
     dollar !== undefined &&
-    rows.every(({ cells }) => {
+    [...rows.slice(0, 20), ...rows.slice(-20)].every(({ cells }) => {
       const cell = cells[dollar.at] ?? ''
-      return isBlank(cell) || /^[01]([.,]\d+)?$/.test(cell)
+      return Number(readFigure(cell, mark)) < 2
     })
   )
 }
@@ -119,7 +123,7 @@ async function dailyFigures(rows: DatedRow[], at: number, mark: DecimalMark) {
     if (pause) await pause
     const cell = row.cells[at] ?? ''
     if (isBlank(cell)) continue
-    const value = readNumber(cell, mark)
+    const value = readFigure(cell, mark)
     if (!value)
       throw badCell(
         row.line,
@@ -156,7 +160,13 @@ async function read(
     const fiatCode = currencyOfHeading(layout.headings[at] ?? '')
     return fiatCode ? [{ at, fiatCode }] : []
   })
-  const part = holdsEuroRates(byCurrency, rows) ? 'perEur' : 'btc'
+  const columns =
+    byCurrency.length > 0
+      ? byCurrency
+      : [btcColumn(file.name, layout, rows, answers)]
+  const positions = columns.map(({ at }) => at)
+  const mark = await decimalMarkOf(rows, positions, answers)
+  const part = holdsEuroRates(byCurrency, rows, mark) ? 'perEur' : 'btc'
   if (
     part === 'perEur' &&
     byCurrency.some(({ fiatCode }) => fiatCode === 'EUR')
@@ -164,12 +174,6 @@ async function read(
     throw priceFileError(
       "Exchange rates must be for one euro, as in the ECB's files, with no EUR column.",
     )
-  const columns =
-    byCurrency.length > 0
-      ? byCurrency
-      : [btcColumn(file.name, layout, rows, answers)]
-  const positions = columns.map(({ at }) => at)
-  const mark = await decimalMarkOf(rows, positions, answers)
 
   const table: PriceTable = { btc: {}, perEur: {} }
   const days = new Set<Day>()

@@ -11,7 +11,7 @@ import {
 } from './dates'
 import type { GridRow } from './grid'
 import type { Layout } from './layout'
-import { provenMark, readNumber, type DecimalMark } from './numbers'
+import { provenMark, readFigure, type DecimalMark } from './numbers'
 import { ask, type Answers } from './questions'
 import { badCell, priceFileError } from './refusals'
 
@@ -102,7 +102,7 @@ export async function decimalMarkOf(
       const cell = cells[at] ?? ''
       const mark = provenMark(cell)
       if (mark) return mark
-      if (readNumber(cell, '.') !== readNumber(cell, ','))
+      if (readFigure(cell, '.') !== readFigure(cell, ','))
         open ??= { line, cell }
     }
   }
@@ -113,7 +113,7 @@ export async function decimalMarkOf(
     topic: 'decimal-mark',
     text: `What does ${cell} mean, on line ${line}?`,
     options: marks.map(value => {
-      const [whole, decimals] = (readNumber(cell, value) ?? '').split('.')
+      const [whole, decimals] = (readFigure(cell, value) ?? '').split('.')
       return {
         value,
         label: decimals ? `${whole} and ${decimals} thousandths` : `${whole}`,
