@@ -1,5 +1,7 @@
-import { Redirect } from 'expo-router'
+import { router } from 'expo-router'
+
+import { NotFoundScreen } from '@src/screens/not-found/not-found-screen'
 
 export default function NotFoundRoute() {
-  return <Redirect href="/" />
+  return <NotFoundScreen onLeave={() => router.replace('/')} />
 }

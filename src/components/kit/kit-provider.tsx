@@ -6,8 +6,8 @@ import { useFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { useEffect, useMemo, type ReactNode } from 'react'
-import { useColorScheme, View } from 'react-native'
+import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react'
+import { Appearance, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import {
   initialWindowMetrics,
@@ -19,6 +19,15 @@ import { KitContext, useColorVariables, type KitSettings } from './kit-context'
 import { NetworkMark } from './network-mark'
 import { SheetHost } from './sheet-layer'
 import { useTopSheet } from './sheet-stack'
+
+// react-native-web's useColorScheme misses a change that comes with a render.
+const getSystemScheme = () =>
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'
+
+function watchSystemScheme(onChange: () => void) {
+  const listener = Appearance.addChangeListener(onChange)
+  return () => listener.remove()
+}
 
 interface KitProviderProps extends Omit<KitSettings, 'scheme'> {
   theme: 'light' | 'dark' | 'system'
@@ -34,7 +43,7 @@ export function KitProvider({
   networkMark,
   children,
 }: KitProviderProps) {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const systemScheme = useSyncExternalStore(watchSystemScheme, getSystemScheme)
   const scheme = theme === 'system' ? systemScheme : theme
   const { page } = PALETTES[scheme]
   const settings = useMemo(

@@ -76,7 +76,7 @@ function Panel({ visible, title, onClose, flush, children }: SheetProps) {
       />
       <View
         pointerEvents={visible ? 'box-none' : 'none'}
-        className="w-full max-w-column flex-1 self-center"
+        className="sheet-frame w-full max-w-column flex-1 self-center"
       >
         <BottomSheet
           ref={sheet}

@@ -36,9 +36,12 @@ export function unusedName(wallets: Wallet[], name: string): string {
   return candidate
 }
 
+export const accountIndexOf = ({ origin }: Account): number =>
+  Number(origin?.path.split('/')[3]?.replace('h', '') ?? 0)
+
 /** Tells apart the wallets of one phrase, as in `Legacy, account 1`. */
-export function accountName({ addressType, origin }: Account): string {
-  const index = Number(origin?.path.split('/')[3]?.replace('h', '') ?? 0)
-  const { label } = ADDRESS_TYPES[addressType]
+export function accountName(account: Account): string {
+  const index = accountIndexOf(account)
+  const { label } = ADDRESS_TYPES[account.addressType]
   return index === 0 ? label : `${label}, account ${index}`
 }

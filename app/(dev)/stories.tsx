@@ -1,0 +1,1 @@
+export { Storybook as default } from '@src/components/kit/stories/storybook'

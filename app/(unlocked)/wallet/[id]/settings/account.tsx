@@ -1,0 +1,25 @@
+import { router } from 'expo-router'
+
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { AccountScreen } from '@src/screens/wallet-settings/account-screen'
+import { addSiblingWallet } from '@src/state/wallets'
+
+export default function AccountRoute() {
+  const wallet = useRouteWallet()
+  return (
+    <AccountScreen
+      account={wallet.account}
+      onBack={useGoBack(`/wallet/${wallet.id}/settings`)}
+      onOpen={async (addressType, accountIndex) => {
+        const { id } = await addSiblingWallet(
+          wallet.id,
+          addressType,
+          accountIndex,
+        )
+        router.dismissTo('/home')
+        router.push(`/wallet/${id}`)
+      }}
+    />
+  )
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react'
+
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useRevealedSecret } from '@src/hooks/use-revealed-secret'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { PhraseScreen } from '@src/screens/phrase/phrase-screen'
+import { RevealScreen } from '@src/screens/phrase/reveal-screen'
+import { VerifiedScreen } from '@src/screens/phrase/verified-screen'
+import { VerifyScreen } from '@src/screens/phrase/verify-screen'
+import { updateWallet } from '@src/state/wallets'
+
+export default function VerifyLaterRoute() {
+  const wallet = useRouteWallet()
+  const goBack = useGoBack(`/wallet/${wallet.id}/settings`)
+  const { secret, reveal } = useRevealedSecret(wallet, 'Back up the wallet')
+  const [step, setStep] = useState<'write' | 'verify' | 'done'>('write')
+
+  if (!secret) {
+    return <RevealScreen title="Back up" reveal={reveal} onBack={goBack} />
+  }
+  if (step === 'done') return <VerifiedScreen onDone={goBack} />
+  return step === 'write' ? (
+    <PhraseScreen
+      secret={secret}
+      progress={{ step: 1, of: 2 }}
+      onBack={goBack}
+      onContinue={() => setStep('verify')}
+    />
+  ) : (
+    <VerifyScreen
+      phrase={secret.phrase}
+      progress={{ step: 2, of: 2 }}
+      onBack={() => setStep('write')}
+      onVerified={async () => {
+        await updateWallet(wallet.id, { verified: true })
+        setStep('done')
+      }}
+    />
+  )
+}

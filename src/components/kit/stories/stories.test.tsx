@@ -1,0 +1,63 @@
+import { readdirSync } from 'node:fs'
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+
+import { KitProvider } from '../kit-provider'
+import { Sheets } from './layout.stories'
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}))
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
+
+const stories = readdirSync(__dirname)
+  .filter(file => file.endsWith('.stories.tsx'))
+  .flatMap(file => Object.entries(require(`./${file}`)))
+  .filter(([name]) => name !== 'default')
+
+const inKit = (children, theme = 'light') => (
+  <KitProvider theme={theme} unit="btc" locale="en-US">
+    {children}
+  </KitProvider>
+)
+
+describe.each(['light', 'dark'])('in the %s theme', theme => {
+  test.each(stories)('%s draws some text or a picture', async (_, Story) => {
+    render(inKit(<Story />, theme))
+    await act(async () => {})
+    expect([
+      ...screen.queryAllByText(/\S/),
+      ...screen.queryAllByRole('img'),
+    ]).not.toEqual([])
+  })
+})
+
+test('on a phone, only the top sheet is within a screen reader’s reach', () => {
+  render(inKit(<Sheets />))
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }))
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull()
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Rent')
+  expect(screen.getByDisplayValue('Rent')).toBeTruthy()
+  fireEvent.press(screen.getByRole('button', { name: /Fee/ }))
+  expect(screen.getAllByRole('radio')).toHaveLength(3)
+  expect(screen.queryByLabelText('Note')).toBeNull()
+})
+
+test('a sheet goes at once with its screen, as it must at a lock', () => {
+  render(inKit(<Sheets />))
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }))
+  screen.rerender(inKit(null))
+  expect(
+    screen.queryByText('Send again?', { includeHiddenElements: true }),
+  ).toBeNull()
+})

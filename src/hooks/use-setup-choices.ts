@@ -1,0 +1,15 @@
+import { addSampleWallet } from '@src/state/sample-wallet'
+
+import { useBeginSetup } from './use-begin-setup'
+
+/** The ways to a new wallet. Each goes through PIN set-up when that is due. */
+export function useSetupChoices() {
+  const begin = useBeginSetup()
+  return {
+    onCreate: () => begin('/create'),
+    onImport: () => begin('/import'),
+    onRestore: () => begin('/restore'),
+    onChooseServer: () => begin('/settings/server'),
+    onOpenSample: addSampleWallet ? () => begin('/sample') : undefined,
+  }
+}

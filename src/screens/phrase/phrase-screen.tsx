@@ -1,0 +1,102 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@src/components/kit/button'
+import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
+import type { HeaderBarProps } from '@src/components/kit/header-bar'
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { WordGrid } from '@src/components/kit/word-grid'
+import { useAction } from '@src/hooks/use-action'
+import { useSecretScreen } from '@src/hooks/use-secret-screen'
+import type { Secret } from '@src/lib/bitcoin/master-key'
+import { copySecret, SECRET_CLIPBOARD_SECONDS } from '@src/platform/clipboard'
+
+import { PassphraseNotice } from './passphrase-notice'
+
+interface PhraseScreenProps extends Pick<
+  HeaderBarProps,
+  'progress' | 'onBack'
+> {
+  secret: Secret
+  continueLabel?: string
+  onContinue: () => void
+}
+
+export function PhraseScreen({
+  secret,
+  continueLabel = 'Continue',
+  onContinue,
+  ...bar
+}: PhraseScreenProps) {
+  useSecretScreen()
+  const [view, setView] = useState<'unseen' | 'shown' | 'hidden'>('unseen')
+  const [copy, setCopy] = useState<'asking' | 'done'>()
+  const copying = useAction(async () => {
+    await copySecret(secret.phrase)
+    setCopy('done')
+  })
+  const words = secret.phrase.split(' ')
+  const isShown = view === 'shown'
+
+  return (
+    <Page
+      {...bar}
+      title="Recovery phrase"
+      intro={`Write these ${words.length} words on paper, in order. They bring your bitcoin back if this phone is lost.`}
+      footer={
+        view === 'unseen' ? (
+          <Button
+            label="Show phrase"
+            icon="eye"
+            onPress={() => setView('shown')}
+          />
+        ) : (
+          <Button label={continueLabel} onPress={onContinue} />
+        )
+      }
+    >
+      <Notice tone="warning">
+        Anyone who sees them can take your bitcoin. Never share them, or
+        photograph them.
+      </Notice>
+      <PassphraseNotice secret={secret} />
+      <WordGrid words={words} masked={!isShown} />
+      {view !== 'unseen' && (
+        <View className="flex-row gap-2">
+          <Button
+            label={isShown ? 'Hide' : 'Show'}
+            icon={isShown ? 'eye-off' : 'eye'}
+            variant="link"
+            className="flex-1"
+            onPress={() => setView(isShown ? 'hidden' : 'shown')}
+          />
+          <Button
+            label="Copy"
+            icon="copy"
+            variant="link"
+            className="flex-1"
+            onPress={() => setCopy('asking')}
+          />
+        </View>
+      )}
+      {copy === 'done' && (
+        <Notice tone="success">
+          Copied. The clipboard is emptied after {SECRET_CLIPBOARD_SECONDS}{' '}
+          seconds.
+        </Notice>
+      )}
+      <ConfirmSheet
+        visible={copy === 'asking'}
+        title="Copy the phrase?"
+        message="Other apps can read the clipboard, and it may be synced to your other devices. Paper is safer."
+        confirmLabel="Copy anyway"
+        danger
+        busy={copying.busy}
+        error={copying.error}
+        onConfirm={copying.run}
+        onClose={() => setCopy(undefined)}
+      />
+    </Page>
+  )
+}

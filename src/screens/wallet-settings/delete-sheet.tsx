@@ -1,0 +1,81 @@
+import { useState } from 'react'
+
+import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
+import { TextField } from '@src/components/kit/text-field'
+import { useAction } from '@src/hooks/use-action'
+import type { Wallet } from '@src/lib/wallet/wallet'
+
+interface DeleteSheetProps {
+  visible: boolean
+  wallet: Wallet
+  sharesPhrase: boolean
+  onDelete: () => Promise<void>
+  onClose: () => void
+}
+
+// Phone keyboards add capitals, trailing spaces and curled apostrophes.
+const plain = (name: string) =>
+  name.normalize('NFC').trim().toLowerCase().replace(/[‘’]/g, "'")
+
+function describeLoss(wallet: Wallet, sharesPhrase: boolean) {
+  if (wallet.kind === 'watch_only') {
+    return 'Its labels and unsent payments are erased from this device. The coins stay where they are, and you can import the wallet again.'
+  }
+  return sharesPhrase
+    ? 'Its labels and unsent payments are erased from this device. The recovery phrase stays, because another wallet here uses it.'
+    : 'Its keys, labels and unsent payments are erased from this device. You will need the recovery phrase to reach its bitcoin again.'
+}
+
+export function DeleteSheet({
+  visible,
+  wallet,
+  sharesPhrase,
+  onDelete,
+  onClose,
+}: DeleteSheetProps) {
+  const [typed, setTyped] = useState('')
+  const [isAskingAgain, setAskingAgain] = useState(false)
+  const deleting = useAction(onDelete)
+  const isUnverified = wallet.kind === 'hot' && !wallet.verified
+  const shared = {
+    danger: true,
+    busy: deleting.busy,
+    error: deleting.error,
+    onClose() {
+      setTyped('')
+      setAskingAgain(false)
+      onClose()
+    },
+  }
+
+  return (
+    <>
+      <ConfirmSheet
+        {...shared}
+        visible={visible && !isAskingAgain}
+        title="Delete this wallet?"
+        message={describeLoss(wallet, sharesPhrase)}
+        confirmLabel="Delete wallet"
+        disabled={plain(typed) !== plain(wallet.name)}
+        onConfirm={isUnverified ? () => setAskingAgain(true) : deleting.run}
+      >
+        <TextField
+          label="Wallet name"
+          hint={`Type “${wallet.name}” to confirm.`}
+          verbatim
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </ConfirmSheet>
+      <ConfirmSheet
+        {...shared}
+        visible={visible && isAskingAgain}
+        title="This wallet is not backed up"
+        message="You have not verified its recovery phrase. Without a correct copy, its bitcoin may be lost for good, and so may any that is sent to it later."
+        confirmLabel="Delete without a backup"
+        cancelLabel="Keep the wallet"
+        onConfirm={deleting.run}
+      />
+    </>
+  )
+}
