@@ -1,6 +1,6 @@
 import '../global.css'
 
-import { type ErrorBoundaryProps, Stack } from 'expo-router'
+import { type ErrorBoundaryProps, router, Stack } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 
 import { ActivitySensor } from '@src/components/activity-sensor'
@@ -9,6 +9,7 @@ import { DamageSheet } from '@src/components/damage-sheet'
 import { IdleWarning } from '@src/components/idle-warning'
 import { KitProvider } from '@src/components/kit/kit-provider'
 import { PrivacyCover } from '@src/components/privacy-cover'
+import { useWallets } from '@src/hooks/use-wallets'
 import { isTrouble, TroubleScreen } from '@src/screens/lock/trouble-screen'
 import { noteActivity, startAutoLock } from '@src/state/auto-lock'
 import { practice } from '@src/state/practice'
@@ -47,6 +48,7 @@ export default function RootLayout() {
   const status = useSession(state => state.status)
   const isUnlocked = status === 'unlocked'
   const isOpen = isUnlocked || status === 'fresh'
+  const hasWallets = useWallets().length > 0
   useEffect(() => void launch(), [])
   useEffect(startAutoLock, [])
 
@@ -62,7 +64,7 @@ export default function RootLayout() {
           <Stack.Protected guard={isTrouble(status)}>
             <Stack.Screen name="(locked)/trouble" />
           </Stack.Protected>
-          <Stack.Protected guard={isOpen}>
+          <Stack.Protected guard={isOpen && !hasWallets}>
             <Stack.Screen name="welcome" />
           </Stack.Protected>
           <Stack.Protected guard={isOpen || status === 'keys-gone'}>
@@ -75,7 +77,7 @@ export default function RootLayout() {
         {isUnlocked && (
           <>
             <AuthorizationSheet />
-            <DamageSheet />
+            <DamageSheet onPrivacy={() => router.push('/settings/privacy')} />
             <IdleWarning />
           </>
         )}

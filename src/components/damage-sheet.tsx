@@ -5,6 +5,7 @@ import { useRecord } from '@src/hooks/use-record'
 import { upkeepRecord } from '@src/lib/vault/upkeep'
 import { acknowledgeRecovery, damagedRecords } from '@src/state/damage'
 import { subscribeToRecords } from '@src/state/records'
+import { getServerSettings } from '@src/state/server-settings'
 
 import { Button } from './kit/button'
 import { Notice } from './kit/notice'
@@ -12,7 +13,7 @@ import { Sheet } from './kit/sheet'
 import { Text } from './kit/text'
 
 /** Tells of lost or damaged records, once a session. */
-export function DamageSheet() {
+export function DamageSheet({ onPrivacy }: { onPrivacy: () => void }) {
   const damaged = useSyncExternalStore(subscribeToRecords, damagedRecords)
   const { wasRecovered } = useRecord(upkeepRecord)
   const [told, setTold] = useState<string[] | null>(null)
@@ -35,17 +36,30 @@ export function DamageSheet() {
       {wasRecovered && (
         <Text>
           Your list of wallets was lost or damaged, so it was rebuilt from this
-          device’s secure store. Balances return with the next sync.
+          device’s secure store.
         </Text>
       )}
       <Notice tone="warning" title={damaged && 'Damaged, and shown as empty'}>
         {damaged}
       </Notice>
       <Text tone="muted">
-        Your bitcoin has not moved, and the app deleted nothing. Check your
-        server settings, labels and frozen coins before you go on; a backup or a
-        label file can bring labels back.
+        Your bitcoin has not moved, and the app deleted nothing. A backup or a
+        label file can bring back labels and frozen coins.
       </Text>
+      {hasNews && getServerSettings().offline && (
+        <Notice
+          action={{
+            label: 'Open Privacy',
+            onPress: () => {
+              close()
+              onPrivacy()
+            },
+          }}
+        >
+          The app is offline, so that no server you did not choose learns your
+          addresses. Check the server, then go online.
+        </Notice>
+      )}
       <Button label="Got it" onPress={close} />
     </Sheet>
   )

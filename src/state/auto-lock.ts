@@ -13,7 +13,8 @@ const WARNING_SECONDS = 15
 export const usePresence = create(() => ({
   /** The app is out of sight or in the app switcher. */
   isCovered: false,
-  isInFront: true,
+  /** In the background, and not for a picker or a prompt. */
+  hasLeft: false,
   /** The last seconds before an idle lock, or null. */
   secondsToLock: null as number | null,
 }))
@@ -64,7 +65,7 @@ function follow(presence: Presence): void {
     noteActivity()
   }
   usePresence.setState({
-    isInFront: presence === 'active',
+    hasLeft: away?.isForSystemUi === false,
     isCovered: away !== null || (presence === 'inactive' && !isForSystemUi),
   })
 }

@@ -61,10 +61,14 @@ export function watchSession(): () => boolean {
   return () => begunIn !== null && begunIn === profile
 }
 
-export function beginSession(opened: Profile): void {
+/** A decoy that was never set up opens as `fresh`, so every screen takes it for a new install. */
+export function beginSession(
+  opened: Profile,
+  status: 'unlocked' | 'fresh',
+): void {
   profile = opened
   for (const listener of unlockListeners) listener()
-  useSession.setState({ status: 'unlocked' })
+  useSession.setState({ status })
 }
 
 export function endSession(status: Exclude<SessionStatus, 'unlocked'>): void {

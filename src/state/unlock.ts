@@ -18,7 +18,7 @@ import { clearTemporaryFiles } from '@src/platform/files'
 import { becomeSoleInstance } from '@src/platform/sole-instance'
 
 import { device, recordQueue, vault } from './device'
-import { announceRecords, getRecord } from './records'
+import { announceRecords } from './records'
 import {
   checkBiometrics,
   emergencyPinsOf,
@@ -86,7 +86,7 @@ async function openProfile(grant: Grant): Promise<void> {
   })
   const isEmpty = profile.records.get(walletsRecord).length === 0
   untouchedDecoy = slot.isUntouched && isEmpty ? grant : null
-  beginSession(profile)
+  beginSession(profile, untouchedDecoy ? 'fresh' : 'unlocked')
 
   // What a crash left undone. If it fails, the next unlock tries again.
   walletQueue(() => alignKeychain(profile)).catch(ignore)
@@ -126,14 +126,12 @@ export async function unlockWithBiometrics(): Promise<void> {
   await openProfile(await checkBiometrics('Unlock your wallet'))
 }
 
-/** An empty decoy asks for a PIN before its first wallet, as a new install does. */
 export const isPinSetUpDue = (): boolean =>
-  currentProfile()
-    ? untouchedDecoy !== null && getRecord(walletsRecord).length === 0
-    : ['fresh', 'keys-gone'].includes(useSession.getState().status)
+  ['fresh', 'keys-gone'].includes(useSession.getState().status)
 
 export async function setUpPin(pin: string): Promise<void> {
   if (!untouchedDecoy) return openProfile(await vault.initialise(pin))
   await vault.changePin(untouchedDecoy, pin)
   untouchedDecoy = null
+  if (currentProfile()) useSession.setState({ status: 'unlocked' })
 }

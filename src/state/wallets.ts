@@ -2,7 +2,6 @@ import type { Account, AddressType, KeyOrigin } from '@src/lib/bitcoin/account'
 import {
   accountOf,
   masterKeyOf,
-  nodeAt,
   type Secret,
 } from '@src/lib/bitcoin/master-key'
 import type { NetworkId } from '@src/lib/bitcoin/network'
@@ -28,7 +27,12 @@ import { hasSecureStore } from '@src/platform/keychain'
 import { getRecord, newId } from './records'
 import { withSecret } from './secrets'
 import { markSecret } from './security-status'
-import { type Profile, requireProfile, watchSession } from './session'
+import {
+  currentProfile,
+  type Profile,
+  requireProfile,
+  watchSession,
+} from './session'
 import { walletQueue } from './unlock'
 
 type WalletListener = (wallet: Wallet) => void
@@ -125,22 +129,6 @@ const withWallet = (wallets: Wallet[], wallet: Wallet) =>
     ? wallets.map(other => (other.id === wallet.id ? wallet : other))
     : [...wallets, wallet]
 
-/** The hot wallets that the secret signs for, whichever account they are on. */
-async function walletsOf(secret: Secret, wallets: Wallet[], of: Account[]) {
-  const owned: HotWallet[] = []
-  for (const wallet of wallets) {
-    const { origin, network, xpub } = wallet.account
-    if (wallet.kind !== 'hot' || !origin) continue
-    if (!of.some(a => a.origin?.fingerprint === origin.fingerprint)) continue
-    const master = await masterKeyOf(secret, network, cryptoSuite)
-    if (nodeAt(master, origin.path).publicExtendedKey === xpub) {
-      owned.push(wallet)
-    }
-    master.wipePrivateData()
-  }
-  return owned
-}
-
 interface HotWalletsToAdd {
   secret: Secret
   accounts: Account[]
@@ -162,12 +150,15 @@ export async function addHotWallets(
   const result: HotWallet[] = []
 
   await changeWallets(async (before, { keychain }) => {
-    const owned = await walletsOf(secret, before, accounts)
-    const secretId = owned[0]?.secretId ?? newId()
+    const secretId = keychain.idOf(secret)
+    const owned = before.filter(
+      (wallet): wallet is HotWallet =>
+        wallet.kind === 'hot' && wallet.secretId === secretId,
+    )
     if (!(await keychain.hasSecret(secretId).catch(() => false))) {
       await keychain.writeSecret(secretId, secret)
-      markSecret(secretId, false)
     }
+    if (currentProfile()?.keychain === keychain) markSecret(secretId, false)
     const verified = added.verified || owned.some(wallet => wallet.verified)
     const keys = { kind: 'hot', secretId, verified } as const
     const isAlone = accounts.length === 1 && owned.length === 0

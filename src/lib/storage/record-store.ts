@@ -26,6 +26,7 @@ export class RecordStore {
   private records = new Map<string, Held>()
   private kept: string[] = []
   private isClosed = false
+  private hasPointer = false
   /** The profile's pointer was damaged or gone, and with it every record. */
   hasLostPointer = false
 
@@ -49,6 +50,7 @@ export class RecordStore {
         store.hasLostPointer = manifest === 'damaged' || store.kept.length > 0
         return store
       }
+      store.hasPointer = true
       store.kept = manifest.kept
       for (const entry of manifest.entries) {
         const text =
@@ -195,6 +197,11 @@ export class RecordStore {
     if (old?.text === text) return old
     if (text.length <= CHECKED_LENGTH) kind.schema.parse(JSON.parse(text))
     const { name, version, tier } = kind
+    if (!this.hasPointer) {
+      // Before any chunk, so that chunks without a pointer always mean damage.
+      await this.chunks.writeManifest({ entries: [], kept: this.kept })
+      this.hasPointer = true
+    }
     const chunks = await this.chunks.write(text, written)
     return {
       entry: { kind: name, scope, version, tier, chunks },

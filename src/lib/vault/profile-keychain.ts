@@ -37,6 +37,15 @@ export class ProfileKeychain {
     )
   }
 
+  /**
+   * The same secret always gets the same id in a profile, so importing it again
+   * restores every wallet that used it, and never leaves a second copy.
+   */
+  idOf({ phrase, passphrase }: Secret): string {
+    const text = `${phrase}\n${passphrase}`.normalize('NFKD')
+    return opaqueName(this.nameKey, `id/${text}`)
+  }
+
   async writeSecret(id: string, { phrase, passphrase }: Secret): Promise<void> {
     const { crypto, keychain } = this.device
     const plain = crypto.toBytes(JSON.stringify({ phrase, passphrase }), 'utf8')

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { serverSettingsRecord } from '../chain/server'
 import type { RecordKind } from '../storage/record-kind'
 import type { RecordStore } from '../storage/record-store'
 import { type Wallet, walletsRecord } from '../wallet/wallet'
@@ -39,6 +40,10 @@ export async function recoverWallets({
   if (!wallets?.length && !records.hasLostPointer) return
   await records.update(edit => {
     edit.set(walletsRecord, undefined, wallets ?? [])
+    // Lost settings may have named the user's own server: ask no public one.
+    if (!records.isIntact(serverSettingsRecord)) {
+      edit.set(serverSettingsRecord, undefined, { custom: {}, offline: true })
+    }
     const upkeep = edit.get(upkeepRecord)
     edit.set(upkeepRecord, undefined, { ...upkeep, wasRecovered: true })
   })

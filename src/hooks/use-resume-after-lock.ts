@@ -1,0 +1,31 @@
+import { type Href, router, usePathname } from 'expo-router'
+import { useEffect } from 'react'
+
+import { onLock } from '@src/state/session'
+import { getWallet } from '@src/state/wallets'
+
+/** A wallet's page, or the signing of one of its drafts. */
+const RESUMABLE = /^\/wallet\/([^/]+)(\/sign\/[^/]+)?/
+
+let showing = ''
+let interrupted = ''
+
+onLock(() => {
+  interrupted = showing
+  showing = ''
+})
+
+/**
+ * Fetching a signer's reply often means leaving the app, which locks it. The next
+ * unlock returns to that wallet, if the profile that opens is the one that has it.
+ */
+export function useResumeAfterLock(): void {
+  const pathname = usePathname()
+  useEffect(() => {
+    if (pathname === '/' || pathname === '/lock') return
+    showing = pathname
+    const [path, walletId = ''] = RESUMABLE.exec(interrupted) ?? []
+    interrupted = ''
+    if (getWallet(walletId)) router.push(path as Href)
+  }, [pathname])
+}
