@@ -24,7 +24,10 @@ function ownFee(parts: Part[]): number {
  * What each wallet loses pays the fee, then the owner's other wallets, then
  * strangers. What a wallet gains beyond that is a receipt.
  */
-export function movementsOf({ txid, parts }: ConfirmedTx): Movement[] {
+export function movementsOf({
+  txid,
+  parts,
+}: Pick<ConfirmedTx, 'txid' | 'parts'>): Movement[] {
   const changes = parts.map(({ wallet, tx }) => ({ wallet, sats: tx.netSats }))
   const payers = changes
     .filter(({ sats }) => sats < 0)

@@ -1,8 +1,7 @@
-import { base58 } from '@scure/base'
-
 import type { Account } from '../bitcoin/account'
 import type { Labels } from '../labels/labels'
 import type { WalletTx } from '../wallet/view'
+import { isSameAccount } from '../wallet/wallet-list'
 import type { TaxNotes } from './notes'
 
 /** All that an export reads about one wallet. */
@@ -14,10 +13,6 @@ export interface TaxWallet {
   labels: Labels
   notes: TaxNotes
 }
-
-/** Chain code and public key. The bytes before them differ between exporters. */
-const keyOf = ({ network, addressType, xpub }: Account) =>
-  `${network} ${addressType} ${base58.decode(xpub).subarray(13, 78).join()}`
 
 function merged(kept: TaxWallet, twin: TaxWallet): TaxWallet {
   return {
@@ -42,16 +37,18 @@ export function walletsOfOwner(
   network: Account['network'],
   chosenId: string | null,
 ): TaxWallet[] {
-  const onNetwork = wallets.filter(({ account }) => account.network === network)
-  const byKey = new Map<string, TaxWallet>()
-  for (const wallet of onNetwork) {
-    const key = keyOf(wallet.account)
-    const twin = byKey.get(key)
-    if (!twin) byKey.set(key, wallet)
-    else if (wallet.id === chosenId) byKey.set(key, merged(wallet, twin))
-    else byKey.set(key, merged(twin, wallet))
+  const distinct: TaxWallet[] = []
+  for (const wallet of wallets) {
+    if (wallet.account.network !== network) continue
+    const at = distinct.findIndex(({ account }) =>
+      isSameAccount(account, wallet.account),
+    )
+    const twin = distinct[at]
+    if (!twin) distinct.push(wallet)
+    else
+      distinct[at] =
+        wallet.id === chosenId ? merged(wallet, twin) : merged(twin, wallet)
   }
-  const distinct = [...byKey.values()]
   const chosen = distinct.find(({ id }) => id === chosenId)
   if (chosen?.notes.isForeign) return [chosen]
   return distinct.filter(({ notes }) => !notes.isForeign)
