@@ -1,9 +1,9 @@
+import type { QRCodeSegment } from 'qrcode'
 import { useState } from 'react'
 import { View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 
-// Four modules of the smallest code, which has 21, as ISO 18004 asks.
-const QUIET_SHARE = 4 / 29
+import { QrFrame, QUIET_MODULES } from './qr-frame'
 
 interface QrViewProps {
   /** Text is packed in the densest mode that its characters allow. */
@@ -13,6 +13,8 @@ interface QrViewProps {
   mode?: 'numeric' | 'alphanumeric'
   errorCorrection?: 'L' | 'M' | 'Q' | 'H'
   maxSize?: number
+  /** The count of frames shown so far, when the code is animated. */
+  frameIndex?: number
 }
 
 /** Black on white in both themes, as wide as its container allows. */
@@ -22,32 +24,40 @@ export function QrView({
   mode,
   errorCorrection = 'M',
   maxSize = 320,
+  frameIndex,
 }: QrViewProps) {
   const [size, setSize] = useState(0)
-  const isText = typeof value === 'string'
-  const content =
-    isText && !mode ? value : [{ data: value, mode: isText ? mode : 'byte' }]
-  // Longer content has smaller modules, so it needs less margin.
-  const quietZone =
-    size * (value.length > 80 ? QUIET_SHARE * 0.8 : QUIET_SHARE * 1.2)
+  const content: string | QRCodeSegment[] =
+    typeof value !== 'string'
+      ? [{ data: value, mode: 'byte' }]
+      : mode
+        ? [{ data: value, mode }]
+        : value
+  // No code is narrower than 21 modules, and none of over 127 characters than 33.
+  const fewestModules = value.length > 127 ? 33 : 21
 
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      onLayout={event => setSize(Math.floor(event.nativeEvent.layout.width))}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen measures zero in a browser.
+        if (layout.width > 0) setSize(Math.floor(layout.width))
+      }}
       className="aspect-square w-full self-center overflow-hidden rounded-lg bg-white"
       style={{ maxWidth: maxSize }}
     >
-      {size > 0 && (
+      {size === 0 ? null : frameIndex === undefined ? (
         <QRCode
           // Typed as text, but handed as it is to `qrcode`, which takes segments.
           value={content as string}
           size={size}
-          quietZone={quietZone}
+          quietZone={(size * QUIET_MODULES) / fewestModules}
           ecl={errorCorrection}
         />
+      ) : (
+        <QrFrame {...{ content, errorCorrection, size }} index={frameIndex} />
       )}
     </View>
   )

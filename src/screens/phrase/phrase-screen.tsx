@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useId, useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@src/components/kit/button'
@@ -11,6 +11,7 @@ import { useAction } from '@src/hooks/use-action'
 import { useSecretScreen } from '@src/hooks/use-secret-screen'
 import type { Secret } from '@src/lib/bitcoin/master-key'
 import { copySecret, SECRET_CLIPBOARD_SECONDS } from '@src/platform/clipboard'
+import { keepAwake } from '@src/platform/keep-awake'
 
 import { PassphraseNotice } from './passphrase-notice'
 
@@ -30,6 +31,9 @@ export function PhraseScreen({
   ...bar
 }: PhraseScreenProps) {
   useSecretScreen()
+  // A screen that sleeps locks the app, and a half-copied new phrase is gone.
+  const holder = useId()
+  useEffect(() => keepAwake(holder), [holder])
   const [view, setView] = useState<'unseen' | 'shown' | 'hidden'>('unseen')
   const [copy, setCopy] = useState<'asking' | 'done'>()
   const copying = useAction(async () => {

@@ -5,8 +5,9 @@ import { DetailRow } from '@src/components/kit/detail-row'
 import { Page } from '@src/components/kit/page'
 import { SectionTitle } from '@src/components/kit/section-title'
 import { Text } from '@src/components/kit/text'
+import type { PriceCredit } from '@src/hooks/use-price-credits'
 
-const DESIGN_CREDITS = [
+const DESIGN_CREDITS: PriceCredit[] = [
   {
     title: 'Inter',
     text: 'The typeface, by Rasmus Andersson. SIL Open Font License 1.1.',
@@ -16,7 +17,7 @@ const DESIGN_CREDITS = [
 
 interface AboutScreenProps {
   version: string | undefined
-  priceCredits: readonly { title: string; text: string }[]
+  priceCredits: PriceCredit[]
   onBack: () => void
 }
 
@@ -42,12 +43,17 @@ export function AboutScreen({
         <DetailRow label="Licence">MIT, with no warranty</DetailRow>
       </View>
       <SectionTitle>Credits</SectionTitle>
-      {[...priceCredits, ...DESIGN_CREDITS].map(({ title, text }) => (
-        <View key={title}>
+      {[...priceCredits, ...DESIGN_CREDITS].map(({ title, text, notice }) => (
+        <View key={title + text} className="gap-1">
           <Text weight="medium">{title}</Text>
           <Text variant="small" tone="muted" selectable>
             {text}
           </Text>
+          {notice ? (
+            <Text variant="caption" tone="muted">
+              {notice}
+            </Text>
+          ) : null}
         </View>
       ))}
     </Page>

@@ -98,6 +98,7 @@ export const Words = () => (
 export const Codes = () => (
   <>
     <QrView label="Address" value={ADDRESS} />
+    <QrView label="Frame" value={ADDRESS} frameIndex={3} maxSize={160} />
     <QrView
       label="Bytes"
       value={new Uint8Array(16)}
