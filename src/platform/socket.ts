@@ -26,6 +26,7 @@ export const openSocket: OpenSocket | null = (target, events) => {
   const socket = tls ?? TcpSocket.createConnection(options, () => void greet())
 
   async function greet() {
+    if (socket.destroyed) return
     socket.setNoDelay(true)
     if (security !== 'unverified') return events.onOpen(null)
     const { pubkey } = (await tls!.getPeerCertificate()) as { pubkey: string }

@@ -31,12 +31,13 @@ function fundedSpender(ledger) {
 }
 
 /** Resolves once the check stops throwing. */
-async function eventually(check) {
-  for (let tries = 0; ; tries++) {
+async function eventually(check, patienceMs = 20_000) {
+  const deadline = Date.now() + patienceMs
+  for (;;) {
     try {
       return await check()
     } catch (error) {
-      if (tries === 2_000) throw error
+      if (Date.now() > deadline) throw error
       await new Promise(resolve => setTimeout(resolve, 10))
     }
   }

@@ -4,7 +4,6 @@ import { z } from 'zod'
 
 import type {
   ChainClient,
-  ChainErrorCode,
   ChainEvent,
   ChainTip,
   HistoryEntry,
@@ -27,10 +26,15 @@ const historySchema = z.array(
   z.object({ tx_hash: hashSchema, height: z.int().min(-1) }),
 )
 
-function resultOf(answer: Answer, otherwise: ChainErrorCode = 'bad-reply') {
+// Any other error may be the server's own trouble, and must not make a payment look dropped.
+const NOT_FOUND =
+  /no such|not found|no transaction|no header|missing (transaction|header)|out of range|invalid height/i
+
+function resultOf(answer: Answer) {
   if ('result' in answer) return answer.result
-  const tooLarge = HISTORY_TOO_LARGE.test(answer.refusal)
-  throw chainError(tooLarge ? 'history-too-large' : otherwise)
+  const { refusal } = answer
+  if (HISTORY_TOO_LARGE.test(refusal)) throw chainError('history-too-large')
+  throw chainError(NOT_FOUND.test(refusal) ? 'not-found' : 'bad-reply')
 }
 
 function tipOf(reply: unknown): ChainTip {
@@ -38,11 +42,10 @@ function tipOf(reply: unknown): ChainTip {
   return { height: header.height, hash: hashOfHeader(header.hex) }
 }
 
-// Heights 0 and -1 both mean the mempool.
-const historyOf = (answer: Answer): HistoryEntry[] =>
+const listingOf = (answer: Answer) =>
   checked(historySchema, resultOf(answer)).map(({ tx_hash, height }) => ({
     txid: tx_hash,
-    height: height > 0 ? height : null,
+    height,
   }))
 
 export class ElectrumClient implements ChainClient {
@@ -83,36 +86,41 @@ export class ElectrumClient implements ChainClient {
     return marker === undefined ? this.watch(script) : marker
   }
 
-  async history(address: WatchedAddress) {
+  async history(address: WatchedAddress): Promise<HistoryEntry[]> {
     const { script } = address
     for (let attempt = 1; ; attempt++) {
-      const [marker, history] = await Promise.all([
+      const [marker, listing] = await Promise.all([
         attempt === 1 ? this.addressMarker(address) : this.watch(script),
         this.pipeline.call(
           'blockchain.scripthash.get_history',
           [this.scriptHash(script)],
-          historyOf,
+          listingOf,
         ),
       ])
-      // The status is a hash of the history, but the mempool's order in it is
-      // undefined before protocol 1.6.
-      const hasPending = history.some(({ height }) => height === null)
-      if (hasPending || markerOfHistory(history) === marker) return history
+      // Heights 0 and -1 both mean the mempool. The status is a hash of the
+      // listing, but the mempool's order in it is undefined before protocol 1.6.
+      const isUnordered = listing.filter(({ height }) => height < 1).length > 1
+      if (isUnordered || markerOfHistory(listing) === marker) {
+        return listing.map(({ txid, height }) => ({
+          txid,
+          height: height > 0 ? height : null,
+        }))
+      }
       if (attempt < HISTORY_ATTEMPTS) continue
       // Past its limit, Fulcrum answers with an empty history and no error.
-      throw chainError(history.length ? 'bad-reply' : 'history-too-large')
+      throw chainError(listing.length ? 'bad-reply' : 'history-too-large')
     }
   }
 
   rawTransaction(txid: string) {
     return this.pipeline.call('blockchain.transaction.get', [txid], answer =>
-      checkedTransaction(resultOf(answer, 'not-found'), txid),
+      checkedTransaction(resultOf(answer), txid),
     )
   }
 
   blockTime(height: number) {
     return this.pipeline.call('blockchain.block.header', [height], answer =>
-      timeOfHeader(resultOf(answer, 'not-found')),
+      timeOfHeader(resultOf(answer)),
     )
   }
 

@@ -94,10 +94,8 @@ export class RequestQueue {
 
   private handle(job: Job, error: unknown) {
     const limited = isChainError(error, 'rate-limited')
-    if (limited && !this.closed) {
-      if (this.pause || this.backOffs < MAX_BACK_OFFS) return this.backOff(job)
-      this.backOffs = 0
-    }
+    const mayWait = this.pause || this.backOffs < MAX_BACK_OFFS
+    if (limited && mayWait && !this.closed) return this.backOff(job)
     job.reject(error)
     // The rest would each wait to meet the same fate.
     if (limited || isChainError(error, 'timeout', 'refused', 'tls')) {

@@ -1,0 +1,30 @@
+import { router } from 'expo-router'
+
+import { useAction } from '@src/hooks/use-action'
+import { useNetworksInUse } from '@src/hooks/use-networks-in-use'
+import { useServerSettings } from '@src/hooks/use-servers'
+import { PrivacyScreen } from '@src/screens/settings/privacy-screen'
+import { chosenServer } from '@src/state/connection'
+import { useConnectionLog } from '@src/state/connection-log'
+import { setOfflineSwitch } from '@src/state/server-settings'
+
+export default function PrivacyRoute() {
+  const settings = useServerSettings()
+  const switching = useAction(setOfflineSwitch)
+  return (
+    <PrivacyScreen
+      servers={useNetworksInUse().map(network => ({
+        network,
+        server: chosenServer(settings, network),
+      }))}
+      connections={Object.values(useConnectionLog())}
+      isOfflineMode={settings.offline}
+      onOfflineMode={switching.run}
+      error={switching.error}
+      onServer={network =>
+        router.push({ pathname: '/settings/server', params: { network } })
+      }
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router'
+
+import { useNetworksInUse } from '@src/hooks/use-networks-in-use'
+import { useServerForm } from '@src/hooks/use-server-form'
+import { useServerSettings } from '@src/hooks/use-servers'
+import { NETWORK_IDS, type NetworkId } from '@src/lib/bitcoin/network'
+import { ServerScreen } from '@src/screens/settings/server-screen'
+import { defaultServer } from '@src/state/connection'
+
+export default function ServerRoute() {
+  const params = useLocalSearchParams<{ network?: string }>()
+  const [usual] = useNetworksInUse()
+  const network = NETWORK_IDS.find(id => id === params.network) ?? usual!
+  // The key gives each network a form of its own.
+  return <NetworkServer key={network} network={network} />
+}
+
+function NetworkServer({ network }: { network: NetworkId }) {
+  const { custom, offline } = useServerSettings()
+  return (
+    <ServerScreen
+      network={network}
+      onNetwork={chosen => router.setParams({ network: chosen })}
+      custom={custom[network]}
+      standard={defaultServer(network)}
+      isOfflineMode={offline}
+      form={useServerForm(network, custom[network])}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,61 @@
+import { PRACTICE_CLIENTS } from '../../../../tools/practice/clients'
+import { startPractice } from '../../../../tools/practice/server'
+import { someAddresses } from '../../../../tools/testing/chain-scenes'
+
+const [ours] = someAddresses(1)
+
+let practice, ledger, client
+beforeEach(async () => {
+  practice = await startPractice()
+  ledger = practice.ledger
+  client = PRACTICE_CLIENTS.esplora(practice)
+  await client.tip()
+  practice.traffic.reset()
+})
+afterEach(async () => {
+  jest.useRealTimers()
+  client.close()
+  await practice.close()
+})
+
+const payTimes = count =>
+  Array.from({ length: count }, () => ledger.pay(ours.address, 1_000))
+
+test('a used address costs two requests, with its block time', async () => {
+  payTimes(1)
+  ledger.mine({ time: 1_700_000_000 })
+  await client.addressMarker(ours)
+  await client.history(ours)
+  expect(await client.blockTime(1)).toBe(1_700_000_000)
+  expect(practice.traffic.requests).toBe(2)
+})
+
+test('starts again when a reorganisation takes its cursor away', async () => {
+  const old = payTimes(5)
+  ledger.mine()
+  const undone = payTimes(25)
+  ledger.mine()
+  await client.addressMarker(ours)
+  ledger.reorganise()
+  undone.forEach(txid => ledger.evict(txid))
+  const fresh = payTimes(25)
+  ledger.mine()
+  const history = await client.history(ours)
+  expect(history.map(entry => entry.txid)).toEqual([...old, ...fresh])
+})
+
+test('more pending transactions than the server lists is too much history', async () => {
+  payTimes(51)
+  await expect(client.history(ours)).rejects.toMatchObject({
+    code: 'history-too-large',
+  })
+})
+
+test('a silent server times out after ten seconds', async () => {
+  practice.habits.silent = true
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+  const failure = client.addressMarker(ours).catch(error => error.code)
+  while (!practice.traffic.requests) await new Promise(setImmediate)
+  await jest.advanceTimersByTimeAsync(10_000)
+  expect(await failure).toBe('timeout')
+})
