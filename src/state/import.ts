@@ -1,7 +1,11 @@
 import { create } from 'zustand'
 
 import type { Account } from '@src/lib/bitcoin/account'
-import { masterKeyOf, type Secret } from '@src/lib/bitcoin/master-key'
+import {
+  fingerprintHex,
+  masterKeyOf,
+  type Secret,
+} from '@src/lib/bitcoin/master-key'
 import { AppError, Cancelled, describeError } from '@src/lib/errors'
 import type { SignerId } from '@src/lib/signers/signer-id'
 import {
@@ -10,7 +14,11 @@ import {
   createScan,
   discover,
 } from '@src/lib/wallet/discovery'
-import { reportOf, type ScanReport } from '@src/lib/wallet/scan-report'
+import {
+  type ImportProgress,
+  reportOf,
+  type ScanReport,
+} from '@src/lib/wallet/scan-report'
 import { createThrottle } from '@src/lib/wallet/throttle'
 import type { Wallet } from '@src/lib/wallet/wallet'
 import { cryptoSuite } from '@src/platform/crypto'
@@ -26,15 +34,6 @@ const REPORT_EVERY_MS = 200
 /** Several accounts are the address types of one bare key. */
 export type ImportSource =
   { secret: Secret } | { accounts: Account[]; signer: SignerId | null }
-
-export interface ImportProgress {
-  /** Nothing is sent while it is `ready`: the user sees the server first. */
-  phase: 'ready' | 'scanning' | 'stopped' | 'done'
-  isPhrase: boolean
-  reports: ScanReport[]
-  /** Why it stopped, unless the user did that. */
-  error: string | null
-}
 
 interface Import {
   source: ImportSource
@@ -70,6 +69,12 @@ async function accountsOf(source: ImportSource): Promise<Account[]> {
   const accounts = await candidateAccounts(master, network)
   master.wipePrivateData()
   return accounts
+}
+
+/** The same on every network. */
+export async function fingerprintOf(secret: Secret): Promise<string> {
+  const master = await masterKeyOf(secret, 'mainnet', cryptoSuite)
+  return fingerprintHex(master.wipePrivateData().fingerprint)
 }
 
 export function discardImport(): void {
@@ -150,9 +155,10 @@ export async function finishImport(accounts: Account[]): Promise<Wallet[]> {
         wallets.push(await addWatchOnlyWallet({ account, signer }))
       }
     }
-    for (const { id, account } of wallets) {
-      const scan = scans.find(scan => scan.account === account)
-      await (await openWallet(id)).save({ isSynced: scan?.isComplete })
+    for (const { id } of wallets) {
+      const wallet = await openWallet(id)
+      const scan = scans.find(({ facts }) => facts === wallet.facts)
+      if (scan) await wallet.save({ isSynced: scan.isComplete })
     }
     discardImport()
     return wallets

@@ -13,6 +13,15 @@ export interface ScanReport {
   transactionCount: number
 }
 
+export interface ImportProgress {
+  /** Nothing is sent while it is `ready`: the user sees the server first. */
+  phase: 'ready' | 'scanning' | 'stopped' | 'done'
+  isPhrase: boolean
+  reports: ScanReport[]
+  /** Why it stopped, unless the user did that. */
+  error: string | null
+}
+
 export async function reportOf(scan: AccountScan): Promise<ScanReport> {
   const { account, fraction, isComplete } = scan
   const view = await viewOf(scan.facts)

@@ -1,0 +1,203 @@
+import { useForm, useStore } from '@tanstack/react-form'
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@src/components/kit/button'
+import { Chip } from '@src/components/kit/chips'
+import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { Row } from '@src/components/kit/row'
+import { SwitchRow } from '@src/components/kit/switch-row'
+import { Text } from '@src/components/kit/text'
+import { TextField } from '@src/components/kit/text-field'
+import { useAction } from '@src/hooks/use-action'
+import { useFingerprint } from '@src/hooks/use-fingerprint'
+import type { Secret } from '@src/lib/bitcoin/master-key'
+import { parsePhrase, wordsOf } from '@src/lib/bitcoin/phrase'
+import {
+  completeWord,
+  hasWrongWord,
+  suggestWords,
+} from '@src/lib/bitcoin/phrase-entry'
+import { AppError, describeError } from '@src/lib/errors'
+
+import { PassphraseField } from './passphrase-field'
+
+const MAX_TEXT_LENGTH = 1000
+
+function check(text: string) {
+  try {
+    return { phrase: parsePhrase(text), problem: null }
+  } catch (error) {
+    return { phrase: null, problem: describeError(error) }
+  }
+}
+
+interface PhraseImportScreenProps {
+  /** A phrase that came from a scan. Its words are not shown. */
+  scanned?: string
+  readClipboard: () => Promise<string>
+  onScan: () => void
+  onContinue: (secret: Secret) => Promise<void>
+  onBack: () => void
+}
+
+export function PhraseImportScreen({
+  scanned,
+  readClipboard,
+  onScan,
+  onContinue,
+  onBack,
+}: PhraseImportScreenProps) {
+  const [showsProblem, setShowsProblem] = useState(false)
+  const [isLeaving, setLeaving] = useState(false)
+  const continuing = useAction(onContinue)
+  const form = useForm({
+    defaultValues: {
+      text: scanned ?? '',
+      hasPassphrase: false,
+      passphrase: '',
+    },
+    onSubmit: () =>
+      phrase ? continuing.run({ phrase, passphrase }) : setShowsProblem(true),
+  })
+  const values = useStore(form.store, state => state.values)
+  const { text, hasPassphrase } = values
+  const passphrase = hasPassphrase ? values.passphrase : ''
+  const { phrase, problem } = check(text)
+  const fingerprint = useFingerprint(phrase, passphrase)
+  const count = wordsOf(text).length
+  const suggestions = scanned ? [] : suggestWords(text)
+
+  function setText(value: string) {
+    form.setFieldValue('text', value)
+    setShowsProblem(false)
+  }
+
+  const pasting = useAction(async () => {
+    const pasted = await readClipboard()
+    if (!pasted.trim() || pasted.length > MAX_TEXT_LENGTH) {
+      throw new AppError('no-phrase', 'The clipboard holds no recovery phrase.')
+    }
+    setText(pasted)
+    setShowsProblem(true)
+  })
+
+  return (
+    <Page
+      title="Recovery phrase"
+      intro="Whoever has these words can spend your coins. They stay on this device, encrypted."
+      onBack={text.trim() && !scanned ? () => setLeaving(true) : onBack}
+      footer={
+        <>
+          {suggestions.length > 0 && (
+            <View
+              role="toolbar"
+              aria-label="Suggested words"
+              className="flex-row flex-wrap gap-x-2"
+            >
+              {suggestions.map(word => (
+                <Chip
+                  key={word}
+                  label={word}
+                  onPress={() => setText(completeWord(text, word))}
+                />
+              ))}
+            </View>
+          )}
+          <Notice tone="danger">{continuing.error}</Notice>
+          <Button
+            label="Continue"
+            busy={continuing.busy}
+            disabled={count === 0}
+            onPress={form.handleSubmit}
+          />
+        </>
+      }
+    >
+      {scanned ? (
+        <Notice tone="success">{`A phrase of ${count} words was read.`}</Notice>
+      ) : (
+        <>
+          <TextField
+            label="Words, in order"
+            multiline
+            numberOfLines={5}
+            maxLength={MAX_TEXT_LENGTH}
+            secret
+            hint={
+              count === 0
+                ? '12 to 24 words. Numbers and line breaks do no harm.'
+                : `${count} ${count === 1 ? 'word' : 'words'}`
+            }
+            error={showsProblem || hasWrongWord(text) ? problem : pasting.error}
+            value={text}
+            onChangeText={value => {
+              setText(value)
+              pasting.clearError()
+            }}
+          />
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Paste"
+              icon="clipboard"
+              variant="secondary"
+              compact
+              className="grow"
+              onPress={pasting.run}
+            />
+            {count === 0 && (
+              <Button
+                label="Scan SeedQR"
+                icon="scan"
+                variant="secondary"
+                compact
+                className="grow"
+                onPress={onScan}
+              />
+            )}
+          </View>
+        </>
+      )}
+      <SwitchRow
+        label="I use a passphrase"
+        detail="An extra secret, if you added one. Not your PIN."
+        last
+        value={hasPassphrase}
+        onChange={value => form.setFieldValue('hasPassphrase', value)}
+      />
+      {hasPassphrase && (
+        <PassphraseField
+          value={passphrase}
+          onChange={value => form.setFieldValue('passphrase', value)}
+        />
+      )}
+      {phrase && (
+        <Row
+          label="Fingerprint"
+          detail="Compare it with your backup or signer."
+          last
+          right={
+            <Text weight="bold" tabular aria-live="polite">
+              {fingerprint ?? '…'}
+            </Text>
+          }
+        />
+      )}
+      <ConfirmSheet
+        visible={isLeaving}
+        title="Discard these words?"
+        message="What you have typed is not kept."
+        confirmLabel="Discard"
+        cancelLabel="Keep typing"
+        danger
+        onConfirm={() => {
+          setLeaving(false)
+          onBack()
+        }}
+        onClose={() => setLeaving(false)}
+      />
+    </Page>
+  )
+}

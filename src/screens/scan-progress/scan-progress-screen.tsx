@@ -1,0 +1,171 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { Amount } from '@src/components/kit/amount'
+import { Button } from '@src/components/kit/button'
+import { IconButton } from '@src/components/kit/icon-button'
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { Text } from '@src/components/kit/text'
+import { ServerNotice } from '@src/components/server-notice'
+import { type Account, ADDRESS_TYPE_IDS } from '@src/lib/bitcoin/account'
+import type { ImportProgress, ScanReport } from '@src/lib/wallet/scan-report'
+
+import { FirstAddress, FoundAccounts, TypeChoice } from './account-choice'
+import { ScanBars } from './scan-bars'
+import { countTransactions } from './scan-wording'
+
+const TITLES = {
+  ready: 'Find your coins',
+  scanning: 'Scanning',
+  stopped: 'Scan incomplete',
+  done: 'Scan complete',
+}
+
+interface ScanProgressScreenProps {
+  progress: ImportProgress
+  /** The name of the wallet that already has an account. */
+  walletNameOf: (account: Account) => string | undefined
+  adding: { busy: boolean; error: string | null }
+  onScan: () => void
+  onStop: () => void
+  onAdd: (accounts: Account[]) => void
+  onCancel: () => void
+  onBack: () => void
+}
+
+function Totals({ reports }: { reports: ScanReport[] }) {
+  const sum = (key: 'balance' | 'transactionCount') =>
+    reports.reduce((total, report) => total + report[key], 0)
+  return (
+    <View className="items-center py-2">
+      <Amount sats={sum('balance')} variant="display" testID="found" />
+      <Text tone="muted">
+        {countTransactions(sum('transactionCount'))} found
+      </Text>
+    </View>
+  )
+}
+
+function unusedAdvice({ isPhrase, reports }: ImportProgress): string {
+  if (isPhrase) {
+    return 'If you expected coins, go back and check the passphrase and the network. Taproot and multisig accounts are not searched.'
+  }
+  return reports.length > 1
+    ? 'This key does not say which address type it uses. Choose the one whose first address matches your other wallet.'
+    : 'That is right for a new wallet. Otherwise check the account and the network.'
+}
+
+export function ScanProgressScreen({
+  progress,
+  walletNameOf,
+  adding,
+  ...on
+}: ScanProgressScreenProps) {
+  const { phase, reports, isPhrase, error } = progress
+  const [leftOut, setLeftOut] = useState<Account[]>([])
+  const [picked, setPicked] = useState<Account>()
+
+  const found = reports.filter(
+    ({ account, hasHistory }) => hasHistory || walletNameOf(account),
+  )
+  const types = reports
+    .slice(0, ADDRESS_TYPE_IDS.length)
+    .map(({ account }) => account)
+  // A bare key's type is never assumed: coins paid to the wrong one would be hidden from its signer.
+  const type = picked ?? (isPhrase || types.length === 1 ? types[0] : undefined)
+  const chosen =
+    found.length > 0
+      ? found
+          .map(({ account }) => account)
+          .filter(account => !leftOut.includes(account))
+      : type
+        ? [type]
+        : []
+  const toggle = (account: Account) =>
+    setLeftOut(
+      leftOut.includes(account)
+        ? leftOut.filter(other => other !== account)
+        : [...leftOut, account],
+    )
+
+  const isChoosing = phase === 'done' || phase === 'stopped'
+  const hasFacts = phase === 'done' || reports.some(report => report.hasHistory)
+  const { network, origin } = reports[0]!.account
+
+  return (
+    <Page
+      title={TITLES[phase]}
+      onBack={on.onBack}
+      right={
+        <IconButton icon="x" label="Cancel import" onPress={on.onCancel} />
+      }
+      footer={
+        <>
+          <Notice tone="danger">{adding.error}</Notice>
+          {phase === 'ready' && (
+            <Button label="Start scan" onPress={on.onScan} />
+          )}
+          {phase === 'scanning' && (
+            <Button label="Stop scan" variant="secondary" onPress={on.onStop} />
+          )}
+          {phase === 'stopped' && (
+            <Button
+              label="Resume scan"
+              disabled={adding.busy}
+              onPress={on.onScan}
+            />
+          )}
+          {isChoosing && (
+            <Button
+              label={
+                chosen.length > 1
+                  ? `Add ${chosen.length} wallets`
+                  : 'Add wallet'
+              }
+              variant={phase === 'done' ? 'primary' : 'secondary'}
+              busy={adding.busy}
+              disabled={chosen.length === 0}
+              onPress={() => on.onAdd(chosen)}
+            />
+          )}
+        </>
+      }
+    >
+      {(phase === 'scanning' || hasFacts) && <Totals reports={reports} />}
+      {phase === 'stopped' && (
+        <Notice tone="warning" title={error ?? 'You stopped the scan.'}>
+          A wallet that you add now finishes its scan later.
+          {reports.length > 1
+            ? ' Coins in the accounts that you leave out will not show.'
+            : ''}
+        </Notice>
+      )}
+      {(phase === 'ready' || error !== null) && (
+        <ServerNotice network={network} />
+      )}
+      {phase === 'done' && found.length === 0 && (
+        <Notice title="No history found">{unusedAdvice(progress)}</Notice>
+      )}
+      {!isChoosing ? (
+        <ScanBars reports={reports} />
+      ) : found.length > 0 ? (
+        <FoundAccounts
+          reports={found}
+          chosen={chosen}
+          walletNameOf={walletNameOf}
+          onToggle={toggle}
+        />
+      ) : types.length > 1 ? (
+        <TypeChoice accounts={types} chosen={type} onChoose={setPicked} />
+      ) : (
+        <FirstAddress account={types[0]!} />
+      )}
+      <Text variant="small" tone="muted" center>
+        {phase === 'scanning'
+          ? 'You can leave this screen. The scan goes on until the app locks.'
+          : origin && `Fingerprint ${origin.fingerprint}`}
+      </Text>
+    </Page>
+  )
+}
