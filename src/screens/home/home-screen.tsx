@@ -86,7 +86,7 @@ export function HomeScreen({
         </View>
       </View>
       <Button
-        label="Add a wallet"
+        label="Add wallet"
         icon="plus"
         variant="secondary"
         onPress={onAdd}

@@ -8,12 +8,16 @@ import {
   type ImportCounts,
 } from '@src/lib/labels/import-counts'
 
+export type LabelsOutcome = ImportCounts | 'saved' | null
+
 interface LabelsScreenProps {
   count: number
-  imported: ImportCounts | null
+  outcome: LabelsOutcome
   busy: boolean
   error: string | null
   onImport: () => void
+  /** While a file that was scanned elsewhere waits. */
+  onImportScanned?: () => void
   onSave: () => void
   /** Where the system can share. */
   onShare?: () => void
@@ -23,10 +27,11 @@ interface LabelsScreenProps {
 
 export function LabelsScreen({
   count,
-  imported,
+  outcome,
   busy,
   error,
   onImport,
+  onImportScanned,
   onSave,
   onShare,
   onTaxExport,
@@ -39,12 +44,20 @@ export function LabelsScreen({
       intro={`This wallet has ${count} label${count === 1 ? '' : 's'}. A BIP329 file carries labels and frozen coins to and from Sparrow, Cove and other wallets.`}
     >
       <Notice tone="danger">{error}</Notice>
-      {imported && (
-        <Notice tone="success" title={describeCounts(imported)}>
+      {onImportScanned && (
+        <Notice action={{ label: 'Import it', onPress: onImportScanned }}>
+          A label file is ready to be imported into this wallet.
+        </Notice>
+      )}
+      {outcome === 'saved' && (
+        <Notice tone="success">The file is saved.</Notice>
+      )}
+      {outcome && outcome !== 'saved' && (
+        <Notice tone="success" title={describeCounts(outcome)}>
           {[
-            imported.kept > 0 &&
+            outcome.kept > 0 &&
               'Kept labels appear once this wallet sees what they name.',
-            imported.skipped > 0 && 'Skipped lines were not valid BIP329.',
+            outcome.skipped > 0 && 'Skipped lines were not valid BIP329.',
           ]
             .filter(Boolean)
             .join(' ')}

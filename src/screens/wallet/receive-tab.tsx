@@ -21,7 +21,7 @@ import { RequestSheet } from './request-sheet'
 interface ReceiveTabProps {
   address: string
   index: number
-  isUsed: boolean
+  /** What has been paid to it while it was shown. */
   arrival: Arrival | null
   /** More unused addresses lie before it than other wallets look past. */
   isPastGap: boolean
@@ -41,8 +41,12 @@ export function ReceiveTab(props: ReceiveTabProps) {
   const [reuseAccepted, setReuseAccepted] = useState(false)
   return (
     <View className="grow gap-4 p-4">
-      {props.isUsed && !reuseAccepted ? (
-        <UsedAddress {...props} onReuse={() => setReuseAccepted(true)} />
+      {props.arrival && !reuseAccepted ? (
+        <PaidAddress
+          {...props}
+          arrival={props.arrival}
+          onReuse={() => setReuseAccepted(true)}
+        />
       ) : (
         <OfferedAddress {...props} />
       )}
@@ -50,34 +54,24 @@ export function ReceiveTab(props: ReceiveTabProps) {
   )
 }
 
-function UsedAddress({
+function PaidAddress({
   address,
   arrival,
   onNext,
   onReuse,
-}: ReceiveTabProps & { onReuse: () => void }) {
+}: ReceiveTabProps & { arrival: Arrival; onReuse: () => void }) {
   const [warning, setWarning] = useState(false)
   return (
     <>
       <View role="status" className="items-center gap-2 py-4">
-        <IconDisc
-          icon={arrival ? 'check' : 'alert-triangle'}
-          tone={arrival ? 'success' : 'warning'}
-          size={64}
-        />
-        {arrival ? (
-          <>
-            <Badge tone="success" label="Received" />
-            <Amount sats={arrival.sats} variant="title" center />
-            <Text variant="small" tone="muted" center>
-              {arrival.isPending
-                ? 'Not confirmed yet. The sender can still replace it.'
-                : 'Confirmed'}
-            </Text>
-          </>
-        ) : (
-          <Badge tone="warning" label="Already used" />
-        )}
+        <IconDisc icon="check" tone="success" size={64} />
+        <Badge tone="success" label="Received" />
+        <Amount sats={arrival.sats} variant="title" center />
+        <Text variant="small" tone="muted" center>
+          {arrival.isPending
+            ? 'Not confirmed yet. The sender can still replace it.'
+            : 'Confirmed'}
+        </Text>
         <AddressText address={address} variant="small" tone="muted" center />
       </View>
       <View className="mt-auto gap-2">
@@ -103,7 +97,7 @@ function UsedAddress({
 function OfferedAddress({
   address,
   index,
-  isUsed,
+  arrival,
   isPastGap,
   isSynced,
   label,
@@ -127,7 +121,7 @@ function OfferedAddress({
 
   return (
     <>
-      {isUsed && <Notice tone="warning">This address has been used.</Notice>}
+      {arrival && <Notice tone="warning">This address has been used.</Notice>}
       {!isSynced && (
         <Notice>
           This wallet has not been synced yet, so the address may have been used

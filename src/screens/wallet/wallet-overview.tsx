@@ -22,7 +22,9 @@ export type WalletTab = (typeof WALLET_TABS)[number]['value']
 interface WalletOverviewProps {
   network: NetworkId
   /** Null until the first sync. */
-  balance: Balance | null
+  sats: number | null
+  /** Undefined while the wallet opens. */
+  balance: Balance | undefined
   notices: ReactNode
   tab: WalletTab
   onTab: (tab: WalletTab) => void
@@ -36,6 +38,7 @@ interface WalletOverviewProps {
 /** What stands above every tab: the balance, the actions and the notices. */
 export function WalletOverview({
   network,
+  sats,
   balance,
   notices,
   tab,
@@ -48,12 +51,12 @@ export function WalletOverview({
   return (
     <View>
       <View className="items-center gap-1 rounded-b-3xl bg-accent-tint px-4 pb-5 pt-2">
-        {balance ? (
+        {sats !== null ? (
           <>
-            <Amount variant="display" sats={balance.total} testID="balance" />
-            <FiatAmount sats={balance.total} network={network} withSource />
-            <BalancePart sats={balance.pending} state="pending" />
-            <BalancePart sats={balance.immature} state="not yet spendable" />
+            <Amount variant="display" sats={sats} testID="balance" />
+            <FiatAmount sats={sats} network={network} withSource />
+            <BalancePart sats={balance?.pending} state="pending" />
+            <BalancePart sats={balance?.immature} state="not yet spendable" />
           </>
         ) : (
           <Text variant="title" tone="muted">
@@ -77,9 +80,9 @@ export function WalletOverview({
   )
 }
 
-function BalancePart({ sats, state }: { sats: number; state: string }) {
+function BalancePart({ sats, state }: { sats?: number; state: string }) {
   const { unit, locale } = useKit()
-  if (sats === 0) return null
+  if (!sats) return null
   return (
     <Text variant="small" tone="muted" tabular center>
       {`${formatSats(sats, unit, locale)} ${state}`}

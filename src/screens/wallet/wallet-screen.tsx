@@ -15,8 +15,7 @@ import type { Wallet } from '@src/lib/wallet/wallet'
 interface WalletScreenProps {
   wallet: Wallet
   wallets: ListedWallet[]
-  /** From 0 to 1 while a scan runs. */
-  scanProgress: number | null
+  scan: { message: string; fraction: number } | null
   onBack: () => void
   onScan: () => void
   onSwitch: (walletId: string) => void
@@ -27,7 +26,7 @@ interface WalletScreenProps {
 export function WalletScreen({
   wallet,
   wallets,
-  scanProgress,
+  scan,
   onBack,
   onScan,
   onSwitch,
@@ -56,10 +55,10 @@ export function WalletScreen({
         onBack={onBack}
         right={<IconButton icon="scan" label="Scan" onPress={onScan} />}
       />
-      {scanProgress !== null && (
+      {scan && (
         <StatusStrip
-          label="Scanning for transactions"
-          progress={scanProgress}
+          label={scan.message}
+          progress={scan.fraction}
           className="mx-4 mb-2"
         />
       )}

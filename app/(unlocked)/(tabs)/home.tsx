@@ -1,0 +1,41 @@
+import { Redirect, router } from 'expo-router'
+
+import { SyncNotice } from '@src/components/sync-notice'
+import { useListedWallets } from '@src/hooks/use-listed-wallets'
+import { useOnline } from '@src/hooks/use-online'
+import { HomeScreen } from '@src/screens/home/home-screen'
+import { useSyncStatuses } from '@src/state/sync-status'
+import { syncWallet } from '@src/state/wallet-sync'
+
+export default function HomeRoute() {
+  const wallets = useListedWallets()
+  const isOnline = useOnline()
+  const statuses = useSyncStatuses()
+  if (wallets.length === 0) return <Redirect href="/welcome" />
+
+  const failed = wallets.flatMap(({ wallet, updatedAt }) => {
+    const status = statuses[wallet.id]
+    return status?.state === 'error' ? { id: wallet.id, status, updatedAt } : []
+  })
+  const [oldest] = (failed.length > 0 ? failed : wallets)
+    .map(({ updatedAt }) => updatedAt ?? '')
+    .sort()
+
+  return (
+    <HomeScreen
+      wallets={wallets}
+      notices={
+        <SyncNotice
+          isOnline={isOnline}
+          failure={failed[0]?.status ?? null}
+          updatedAt={oldest || null}
+          onRetry={() => failed.forEach(({ id }) => syncWallet(id))}
+        />
+      }
+      onOpen={id => router.push(`/wallet/${id}`)}
+      onVerify={id => router.push(`/wallet/${id}/settings/verify`)}
+      onAdd={() => router.push('/add-wallet')}
+      onScan={() => router.push('/scan')}
+    />
+  )
+}

@@ -1,0 +1,175 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useCallback } from 'react'
+import { ScrollView } from 'react-native'
+
+import { EmptyState } from '@src/components/kit/empty-state'
+import { Loading } from '@src/components/kit/loading'
+import { Notice } from '@src/components/kit/notice'
+import { WalletNotices } from '@src/components/wallet-notices'
+import { useAction } from '@src/hooks/use-action'
+import { useReservedOutpoints } from '@src/hooks/use-drafts'
+import { useLabels } from '@src/hooks/use-labels'
+import { useListedWallets } from '@src/hooks/use-listed-wallets'
+import { useReceiveAddress } from '@src/hooks/use-receive-address'
+import { useSyncStatus } from '@src/hooks/use-sync-status'
+import { useWalletSummary } from '@src/hooks/use-wallet-summary'
+import { useWalletView } from '@src/hooks/use-wallet-view'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { labelOf } from '@src/lib/labels/labels'
+import type { WalletView } from '@src/lib/wallet/view'
+import { canShare, shareText } from '@src/platform/files'
+import { CoinsTab } from '@src/screens/wallet/coins-tab'
+import { ReceiveTab } from '@src/screens/wallet/receive-tab'
+import { TransactionsTab } from '@src/screens/wallet/transactions-tab'
+import {
+  WALLET_TABS,
+  WalletOverview,
+  type WalletTab,
+} from '@src/screens/wallet/wallet-overview'
+import { WalletScreen } from '@src/screens/wallet/wallet-screen'
+import { drawFromFaucet, hasFaucet } from '@src/state/faucet'
+import { setFrozen, setLabel } from '@src/state/labels'
+import { useKeysMissing } from '@src/state/secrets'
+import { syncWallet } from '@src/state/wallet-sync'
+
+const showTab = (tab: WalletTab) => router.setParams({ tab })
+
+export default function WalletRoute() {
+  const wallet = useRouteWallet()
+  const { id } = wallet
+  const wallets = useListedWallets()
+  const view = useWalletView(id)
+  const status = useSyncStatus(id)
+  const faucet = useAction(() => drawFromFaucet(id))
+  const params = useLocalSearchParams<{ tab?: string }>()
+  const tab =
+    WALLET_TABS.find(({ value }) => value === params.tab)?.value ??
+    'transactions'
+
+  const overview = (
+    <WalletOverview
+      network={wallet.account.network}
+      sats={wallets.find(listed => listed.wallet.id === id)?.sats ?? null}
+      balance={view?.balance}
+      notices={
+        <>
+          <Notice tone="danger">{faucet.error}</Notice>
+          <WalletNotices wallet={wallet} />
+        </>
+      }
+      tab={tab}
+      onTab={showTab}
+      onSend={() => router.push(`/wallet/${id}/send`)}
+      onKeys={() => router.push(`/wallet/${id}/keys`)}
+      onSettings={() => router.push(`/wallet/${id}/settings`)}
+      onFaucet={hasFaucet(wallet) ? faucet.run : undefined}
+    />
+  )
+  const Tab = TABS[tab]
+
+  return (
+    <WalletScreen
+      wallet={wallet}
+      wallets={wallets}
+      scan={status.state === 'scanning' ? status : null}
+      onBack={() => router.dismissTo('/home')}
+      onScan={() => router.push({ pathname: '/scan', params: { wallet: id } })}
+      onSwitch={other => router.replace(`/wallet/${other}`)}
+    >
+      {view ? (
+        <Tab key={id} overview={overview} view={view} />
+      ) : (
+        <>
+          {overview}
+          <Loading label="Opening the wallet" />
+        </>
+      )}
+    </WalletScreen>
+  )
+}
+
+interface TabProps {
+  overview: ReactNode
+  view: WalletView
+}
+
+function Transactions({ overview, view }: TabProps) {
+  const { id, account } = useRouteWallet()
+  return (
+    <TransactionsTab
+      overview={overview}
+      view={view}
+      labels={useLabels(id)}
+      network={account.network}
+      onOpen={useCallback(
+        txid => router.push(`/wallet/${id}/tx/${txid}`),
+        [id],
+      )}
+      onReceive={() => showTab('receive')}
+      onRefresh={() => syncWallet(id)}
+    />
+  )
+}
+
+function Coins({ overview, view }: TabProps) {
+  const { id } = useRouteWallet()
+  return (
+    <CoinsTab
+      overview={overview}
+      coins={view.coins}
+      labels={useLabels(id)}
+      reserved={useReservedOutpoints(id)}
+      onLabel={(outpoint, text) => setLabel(id, 'output', outpoint, text)}
+      onFreeze={(outpoint, frozen) => setFrozen(id, outpoint, frozen)}
+      onOpenTransaction={txid => router.push(`/wallet/${id}/tx/${txid}`)}
+      onSend={coins => router.push(`/wallet/${id}/send?coins=${coins.join()}`)}
+    />
+  )
+}
+
+function Receive({ overview, view }: TabProps) {
+  const areKeysMissing = useKeysMissing(useRouteWallet())
+  return (
+    <ScrollView contentContainerClassName="grow">
+      {overview}
+      {areKeysMissing ? (
+        <EmptyState
+          icon="key"
+          tone="danger"
+          title="No address while the keys are missing"
+          message="Nothing sent here could be spent from this device. Restore the keys first."
+        />
+      ) : (
+        <ReceiveAddress view={view} />
+      )}
+    </ScrollView>
+  )
+}
+
+function ReceiveAddress({ view }: { view: WalletView }) {
+  const { id, kind } = useRouteWallet()
+  const labels = useLabels(id)
+  const { updatedAt } = useWalletSummary(id)
+  const shown = useReceiveAddress(id, view)
+  const share = useAction(shareText)
+  if (!shown) return <Loading label="Finding an unused address" />
+  const addresses = `/wallet/${id}/addresses` as const
+  return (
+    <ReceiveTab
+      key={shown.index}
+      {...shown}
+      isSynced={updatedAt !== null}
+      label={labelOf(labels, 'addr', shown.address)}
+      onLabel={text => setLabel(id, 'addr', shown.address, text)}
+      onAddresses={() => router.push(addresses)}
+      onShare={canShare ? share.run : undefined}
+      onVerify={
+        kind === 'watch_only'
+          ? () => router.push(`${addresses}?branch=0&index=${shown.index}`)
+          : undefined
+      }
+    />
+  )
+}
+
+const TABS = { transactions: Transactions, coins: Coins, receive: Receive }

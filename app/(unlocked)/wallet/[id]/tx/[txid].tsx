@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router'
+
+import { EmptyState } from '@src/components/kit/empty-state'
+import { Loading } from '@src/components/kit/loading'
+import { Page } from '@src/components/kit/page'
+import { TaxNoteRows } from '@src/components/tax-note-rows'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useLabels } from '@src/hooks/use-labels'
+import { useWalletView } from '@src/hooks/use-wallet-view'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { labelOf, txLabel } from '@src/lib/labels/labels'
+import { rescueActions } from '@src/lib/spend/rescue-actions'
+import { TransactionScreen } from '@src/screens/wallet/transaction-screen'
+import { setLabel } from '@src/state/labels'
+
+export default function TransactionRoute() {
+  const { id, account } = useRouteWallet()
+  const { txid } = useLocalSearchParams<{ txid: string }>()
+  const view = useWalletView(id)
+  const labels = useLabels(id)
+  const goBack = useGoBack(`/wallet/${id}`)
+  const tx = view?.byTxid.get(txid)
+
+  if (!view || !tx) {
+    return (
+      <Page title="Transaction" onBack={goBack}>
+        {view ? (
+          <EmptyState
+            icon="search"
+            title="Not in this wallet"
+            message="It appears here once the wallet has synced, if it is this wallet’s."
+          />
+        ) : (
+          <Loading label="Opening the wallet" />
+        )}
+      </Page>
+    )
+  }
+  return (
+    <TransactionScreen
+      tx={tx}
+      tipHeight={view.tipHeight}
+      network={account.network}
+      note={labelOf(labels, 'tx', txid)}
+      inheritedLabel={txLabel(labels, view, tx)}
+      rescues={rescueActions(view, tx)}
+      taxRows={<TaxNoteRows walletId={id} tx={tx} />}
+      onNote={text => setLabel(id, 'tx', txid, text)}
+      onRescue={action =>
+        router.push(`/wallet/${id}/bump/${txid}?action=${action}`)
+      }
+      onOpen={other => router.push(`/wallet/${id}/tx/${other}`)}
+      onBack={goBack}
+    />
+  )
+}

@@ -1,0 +1,44 @@
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
+
+import { Notice } from './kit/notice'
+
+const lastUpdatedText = (updatedAt: string | null): string =>
+  updatedAt === null
+    ? 'Not synced yet.'
+    : `Last updated ${formatDistanceToNow(updatedAt, { addSuffix: true })}.`
+
+interface SyncNoticeProps {
+  isOnline: boolean
+  /** Why the last sync failed, if it did. */
+  failure: { message: string; isUnreachable: boolean } | null
+  updatedAt: string | null
+  onRetry: () => void
+}
+
+/** Says so when the figures on screen may be out of date. */
+export function SyncNotice({
+  isOnline,
+  failure,
+  updatedAt,
+  onRetry,
+}: SyncNoticeProps) {
+  const age = lastUpdatedText(updatedAt)
+  if (!isOnline) {
+    return (
+      <Notice tone="warning" icon="wifi-off" title="Offline">
+        {age}
+      </Notice>
+    )
+  }
+  if (!failure) return null
+  return (
+    <Notice
+      tone="warning"
+      icon={failure.isUnreachable ? 'wifi-off' : undefined}
+      title={failure.isUnreachable ? 'Offline' : 'Sync incomplete'}
+      action={{ label: 'Retry', onPress: onRetry }}
+    >
+      {`${failure.message} ${age}`}
+    </Notice>
+  )
+}
