@@ -10,6 +10,7 @@ import { IdleWarning } from '@src/components/idle-warning'
 import { KitProvider } from '@src/components/kit/kit-provider'
 import { PrivacyCover } from '@src/components/privacy-cover'
 import { useWallets } from '@src/hooks/use-wallets'
+import { usePreferences } from '@src/hooks/use-preferences'
 import { isTrouble, TroubleScreen } from '@src/screens/lock/trouble-screen'
 import { noteActivity, startAutoLock } from '@src/state/auto-lock'
 import { practice } from '@src/state/practice'
@@ -17,11 +18,7 @@ import { lock, useSession } from '@src/state/session'
 import { launch } from '@src/state/unlock'
 
 function Themed({ children }: { children: ReactNode }) {
-  const { theme, unit, locale } = {
-    theme: 'system',
-    unit: 'btc',
-    locale: 'en-US',
-  } as const
+  const { theme, unit, locale } = usePreferences()
   return (
     <KitProvider
       theme={theme}

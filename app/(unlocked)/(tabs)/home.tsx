@@ -1,5 +1,6 @@
 import { Redirect, router } from 'expo-router'
 
+import { ResumeImportNotice } from '@src/components/resume-import-notice'
 import { SyncNotice } from '@src/components/sync-notice'
 import { useListedWallets } from '@src/hooks/use-listed-wallets'
 import { useOnline } from '@src/hooks/use-online'
@@ -25,12 +26,15 @@ export default function HomeRoute() {
     <HomeScreen
       wallets={wallets}
       notices={
-        <SyncNotice
-          isOnline={isOnline}
-          failure={failed[0]?.status ?? null}
-          updatedAt={oldest || null}
-          onRetry={() => failed.forEach(({ id }) => syncWallet(id))}
-        />
+        <>
+          <ResumeImportNotice />
+          <SyncNotice
+            isOnline={isOnline}
+            failure={failed[0]?.status ?? null}
+            updatedAt={oldest || null}
+            onRetry={() => failed.forEach(({ id }) => syncWallet(id))}
+          />
+        </>
       }
       onOpen={id => router.push(`/wallet/${id}`)}
       onVerify={id => router.push(`/wallet/${id}/settings/verify`)}
