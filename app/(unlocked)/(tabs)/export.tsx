@@ -13,7 +13,7 @@ export default function ExportRoute() {
       taxExport={useTaxExport(form.request, useIsFocused())}
       historyWarning={useHistoryWarning(form.request?.network)}
       onOpenPrices={() => router.push('/settings/prices')}
-      onAddWallet={() => router.push('/welcome')}
+      onAddWallet={() => router.push('/add-wallet')}
     />
   )
 }

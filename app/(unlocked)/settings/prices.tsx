@@ -1,5 +1,4 @@
-import { router } from 'expo-router'
-
+import { useGoBack } from '@src/hooks/use-go-back'
 import { usePreferences } from '@src/hooks/use-preferences'
 import { usePriceImport } from '@src/hooks/use-price-import'
 import { useRecord } from '@src/hooks/use-record'
@@ -19,7 +18,7 @@ export default function PricesRoute() {
       bundled={bundledRanges()}
       flow={usePriceImport()}
       onRemoveImport={removePriceImport}
-      onBack={router.back}
+      onBack={useGoBack('/settings')}
     />
   )
 }

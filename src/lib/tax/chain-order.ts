@@ -55,7 +55,7 @@ export async function inChainOrder(
   }
 
   const ordered: ConfirmedTx[] = []
-  for (const height of Uint32Array.from(blocks.keys()).sort()) {
+  for (const height of new Uint32Array([...blocks.keys()]).sort()) {
     await breathe()
     const stack: (string | ConfirmedTx)[] = (blocks.get(height) ?? [])
       .sort()

@@ -121,6 +121,6 @@ export async function summarise(report: Report): Promise<Summary> {
     fees,
     transferCount: transfers.size,
     months,
-    unpricedDays: Array.from(Int32Array.from(unpriced).sort()),
+    unpricedDays: [...unpriced].sort((a, b) => a - b),
   }
 }
