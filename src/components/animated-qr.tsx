@@ -33,5 +33,12 @@ export function AnimatedQr({ frames, frameMs, ...view }: AnimatedQrProps) {
     return () => clearInterval(timer)
   }, [frames, frameMs])
 
-  return <QrView {...view} value={value} errorCorrection="L" />
+  return (
+    <QrView
+      {...view}
+      value={value}
+      errorCorrection="L"
+      frameIndex={frames.count > 1 ? index : undefined}
+    />
+  )
 }

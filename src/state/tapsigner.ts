@@ -5,9 +5,9 @@ import type { OutgoingFile } from '@src/lib/files'
 import { Card } from '@src/lib/signers/tapsigner/card'
 import { FACTORY_KEY } from '@src/lib/signers/tapsigner/card-crypto'
 import {
-  type CardAccount,
   type CardFacts,
   factsOf,
+  type PairedCard,
   readAccount,
   requireOwnCard,
 } from '@src/lib/signers/tapsigner/pairing'
@@ -65,12 +65,6 @@ const backupFile = (
 
 export const inspectCard = (): Promise<CardFacts> =>
   withCard(async card => factsOf(card))
-
-export interface PairedCard {
-  account: CardAccount
-  /** Null if the card had been backed up before. */
-  backup: OutgoingFile | null
-}
 
 /**
  * Gives a blank card its key, and reads the account. The backup goes by what

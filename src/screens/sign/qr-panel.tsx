@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react'
+import { type ReactNode, useMemo } from 'react'
 import { View } from 'react-native'
 
 import { AnimatedQr } from '@src/components/animated-qr'
@@ -12,6 +12,7 @@ import {
   QR_ENCODINGS,
   QR_SPEEDS,
   type QrDensity,
+  type QrSpeed,
 } from '@src/lib/qr/presets'
 import { planQr } from '@src/lib/signers/qr-plan'
 import type { SignerQr } from '@src/lib/signers/signer-table'
@@ -24,17 +25,34 @@ const optionsOf = <Value extends string>(
     label: table[value].label,
   }))
 
+/** What the user has changed. The rest suits the signer. */
+export interface QrChoice {
+  encoding?: QrEncoding
+  density?: QrDensity
+  speed?: QrSpeed
+}
+
 interface QrPanelProps {
   psbt: Uint8Array
   signer: SignerQr
+  choice: QrChoice
+  onChoose: (choice: QrChoice) => void
   /** Drawn between the code and its settings. */
   children: ReactNode
 }
 
-export function QrPanel({ psbt, signer, children }: QrPanelProps) {
-  const [encoding, setEncoding] = useState<QrEncoding>(signer.encodings[0]!)
-  const [density, setDensity] = useState<QrDensity>()
-  const [speed, setSpeed] = useState(signer.speed)
+export function QrPanel({
+  psbt,
+  signer,
+  choice,
+  onChoose,
+  children,
+}: QrPanelProps) {
+  const {
+    encoding = signer.encodings[0]!,
+    density,
+    speed = signer.speed,
+  } = choice
   const { plan, error } = useMemo(() => {
     try {
       return { plan: planQr(psbt, signer, { encoding, density }) }
@@ -68,20 +86,20 @@ export function QrPanel({ psbt, signer, children }: QrPanelProps) {
           label="Encoding"
           options={optionsOf(QR_ENCODINGS)}
           value={encoding}
-          onChange={setEncoding}
+          onChange={value => onChoose({ ...choice, encoding: value })}
         />
         <ChoiceRow
           label="Density"
           detail="Lower it if the camera struggles"
           options={optionsOf(QR_DENSITIES)}
           value={plan?.density ?? density ?? signer.density}
-          onChange={setDensity}
+          onChange={value => onChoose({ ...choice, density: value })}
         />
         <ChoiceRow
           label="Speed"
           options={optionsOf(QR_SPEEDS)}
           value={speed}
-          onChange={setSpeed}
+          onChange={value => onChoose({ ...choice, speed: value })}
         />
       </View>
     </>

@@ -10,13 +10,16 @@ import { Loading } from '@src/components/kit/loading'
 import { Notice } from '@src/components/kit/notice'
 import { Segmented } from '@src/components/kit/segmented'
 import { Steps } from '@src/components/kit/steps'
+import { ScanNotice } from '@src/components/scan-notice'
 import { useAction } from '@src/hooks/use-action'
 import type { ExportedPsbt } from '@src/hooks/use-exported-psbt'
+import { useScanner } from '@src/hooks/use-scanner'
+import type { Classified } from '@src/lib/formats/classified'
 import { SIGNERS, type Transport } from '@src/lib/signers/signer-table'
 
 import { DraftPage, type DraftProps } from './draft-page'
 import { PaymentRow } from './payment-row'
-import { QrPanel } from './qr-panel'
+import { type QrChoice, QrPanel } from './qr-panel'
 import { type SignerProps, SignerRows } from './signer-rows'
 
 const TRANSPORTS = {
@@ -33,15 +36,21 @@ interface SignHubScreenProps extends DraftProps, SignerProps {
   /** With every previous transaction, for the clipboard. */
   wholePsbt: Uint8Array | null
   fileName: string
+  qrChoice: QrChoice
+  onChooseQr: (choice: QrChoice) => void
   onChangeTransport: (transport: Transport) => void
   onWriteTag: (psbt: Uint8Array) => Promise<void>
-  onTakeReply: (from: Transport | 'clipboard') => unknown
+  onReadTag: () => Promise<Classified>
+  onScan: () => void
+  onReply: (reply: Classified) => Promise<void>
 }
 
 export function SignHubScreen(props: SignHubScreenProps) {
   const { signerId, account, transports, transport, psbt, wholePsbt } = props
   const signer = SIGNERS[signerId]
-  const reply = useAction(props.onTakeReply)
+  const inbox = useScanner({ onResult: props.onReply })
+  const tag = useAction(async () => props.onReply(await props.onReadTag()))
+  const takeReply = { qr: props.onScan, nfc: tag.run, file: inbox.openFile }
   const text = useMemo(() => wholePsbt && base64.encode(wholePsbt), [wholePsbt])
 
   const guide = (
@@ -52,7 +61,11 @@ export function SignHubScreen(props: SignHubScreenProps) {
   )
   const footer = account.origin && (
     <>
-      <Notice tone="danger">{reply.error}</Notice>
+      {tag.error ? (
+        <Notice tone="danger">{tag.error}</Notice>
+      ) : (
+        <ScanNotice failure={inbox.failure} />
+      )}
       <View className="flex-row gap-2">
         <CopyButton
           label="Copy PSBT"
@@ -65,14 +78,17 @@ export function SignHubScreen(props: SignHubScreenProps) {
           icon="clipboard"
           variant="secondary"
           className="flex-1"
-          onPress={() => reply.run('clipboard')}
+          onPress={() => {
+            tag.clearError()
+            inbox.paste()
+          }}
         />
       </View>
       <Button
         label={TRANSPORTS[transport].reply}
         icon={TRANSPORTS[transport].icon}
-        busy={reply.busy}
-        onPress={() => reply.run(transport)}
+        busy={tag.busy || inbox.busy}
+        onPress={takeReply[transport]}
       />
     </>
   )
@@ -94,7 +110,7 @@ export function SignHubScreen(props: SignHubScreenProps) {
           }))}
           value={transport}
           onChange={next => {
-            reply.clearError()
+            tag.clearError()
             props.onChangeTransport(next)
           }}
         />
@@ -104,7 +120,12 @@ export function SignHubScreen(props: SignHubScreenProps) {
         account.origin &&
         !psbt.error && <Loading label="Preparing the transaction" />
       ) : transport === 'qr' && signer.qr ? (
-        <QrPanel key={signerId} psbt={psbt.bytes} signer={signer.qr}>
+        <QrPanel
+          psbt={psbt.bytes}
+          signer={signer.qr}
+          choice={props.qrChoice}
+          onChoose={props.onChooseQr}
+        >
           {guide}
         </QrPanel>
       ) : (

@@ -9,8 +9,10 @@ import { DetailRow } from '@src/components/kit/detail-row'
 import { EmptyState } from '@src/components/kit/empty-state'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
+import { ServerNotice } from '@src/components/server-notice'
 import { useAction } from '@src/hooks/use-action'
-import { ADDRESS_TYPES } from '@src/lib/bitcoin/account'
+import { ADDRESS_TYPES, RECEIVE } from '@src/lib/bitcoin/account'
+import { deriveAddress } from '@src/lib/bitcoin/derive'
 import type { OutgoingFile } from '@src/lib/files'
 import type { CardAccount, CardFacts } from '@src/lib/signers/tapsigner/pairing'
 
@@ -130,14 +132,12 @@ export function BackUpCardScreen({
 
 interface CardPairedScreenProps extends StepProps {
   account: CardAccount
-  firstAddress: string
   onChangeCvc: (cvc: string, newCvc: string) => Promise<void>
   onAdd: () => unknown
 }
 
 export function CardPairedScreen({
   account,
-  firstAddress,
   onChangeCvc,
   onAdd,
   ...page
@@ -145,6 +145,7 @@ export function CardPairedScreen({
   const [isAsking, setAsking] = useState(false)
   const [isChanged, setChanged] = useState(false)
   const add = useAction(onAdd)
+  const first = deriveAddress(account, { branch: RECEIVE, index: 0 })
   return (
     <Page
       {...page}
@@ -163,7 +164,7 @@ export function CardPairedScreen({
           {ADDRESS_TYPES[account.addressType].label}
         </DetailRow>
         <DetailRow stacked label="First address">
-          <AddressText address={firstAddress} />
+          <AddressText address={first.address} />
         </DetailRow>
       </View>
       {isChanged ? (
@@ -176,6 +177,7 @@ export function CardPairedScreen({
           holds the card can spend.
         </Notice>
       )}
+      <ServerNotice network={account.network} />
       <CvcSheet
         withNewCvc
         visible={isAsking}

@@ -14,11 +14,18 @@ import { parseExtendedKey } from '../../bitcoin/extended-key'
 import { fingerprintHex } from '../../bitcoin/master-key'
 import { NETWORKS, type NetworkId } from '../../bitcoin/network'
 import { AppError } from '../../errors'
+import type { OutgoingFile } from '../../files'
 import { badProof, type Card } from './card'
 
 const base58check = createBase58check(sha256)
 
 export type CardAccount = Account & { origin: KeyOrigin }
+
+export interface PairedCard {
+  account: CardAccount
+  /** Null if the card had been backed up before. */
+  backup: OutgoingFile | null
+}
 
 /** What a card tells without its CVC. */
 export interface CardFacts {

@@ -1,0 +1,27 @@
+import { TapSheet } from '@src/components/tap-sheet'
+import { useAccountImport } from '@src/hooks/use-account-import'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useNfcAvailable } from '@src/hooks/use-nfc'
+import { usePreferences } from '@src/hooks/use-preferences'
+import { PairCardFlow } from '@src/screens/tapsigner/pair-card-flow'
+import { changeCardCvc, inspectCard, pairCard } from '@src/state/tapsigner'
+
+export default function PairTapsignerRoute() {
+  const { network } = usePreferences()
+  const { begin } = useAccountImport('tapsigner')
+  const hasNfc = useNfcAvailable()
+  const goBack = useGoBack('/import')
+  return (
+    <>
+      <PairCardFlow
+        hasNfc={hasNfc}
+        onCheck={inspectCard}
+        onPair={(card, cvc) => pairCard(card, cvc, network)}
+        onChangeCvc={changeCardCvc}
+        onAdd={account => begin([account])}
+        onLeave={goBack}
+      />
+      <TapSheet />
+    </>
+  )
+}

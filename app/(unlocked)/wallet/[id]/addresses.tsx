@@ -1,0 +1,69 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router'
+import { useEffect } from 'react'
+
+import { useBrightScreen } from '@src/hooks/use-bright-screen'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useLabels } from '@src/hooks/use-labels'
+import { useWalletView } from '@src/hooks/use-wallet-view'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import type { AddressSlot } from '@src/lib/bitcoin/account'
+import { parseSlot } from '@src/lib/signers/address-check'
+import { SIGNERS } from '@src/lib/signers/signer-table'
+import { AddressListScreen } from '@src/screens/addresses/address-list-screen'
+import { VerifyAddressScreen } from '@src/screens/addresses/verify-address-screen'
+import { useKeysMissing } from '@src/state/secrets'
+import { watchAddress } from '@src/state/wallet-sync'
+
+export default function AddressesRoute() {
+  const wallet = useRouteWallet()
+  const { id, account, gapLimit } = wallet
+  const params = useLocalSearchParams<{ branch?: string; index?: string }>()
+  const slot = parseSlot(params.branch, params.index)
+  const view = useWalletView(id)
+  const labels = useLabels(id)
+  const goBack = useGoBack(`/wallet/${id}`)
+
+  // Nothing should be paid to a wallet that cannot spend it. Its page says why.
+  if (useKeysMissing(wallet))
+    return <Redirect href={`/wallet/${id}?tab=receive`} />
+  if (slot && view) {
+    return (
+      <ShownAddress
+        {...slot}
+        isUsed={view.usedIndexes[slot.branch].has(slot.index)}
+        onBack={goBack}
+      />
+    )
+  }
+  return (
+    <AddressListScreen
+      {...{ account, view, gapLimit, labels }}
+      onOpen={({ branch, index }) =>
+        router.push(`/wallet/${id}/addresses?branch=${branch}&index=${index}`)
+      }
+      onCheck={() => router.push(`/wallet/${id}/check-address`)}
+      onBack={goBack}
+    />
+  )
+}
+
+function ShownAddress({
+  branch,
+  index,
+  ...screen
+}: AddressSlot & { isUsed: boolean; onBack: () => void }) {
+  const wallet = useRouteWallet()
+  useBrightScreen()
+  useEffect(
+    () => watchAddress(wallet.id, { branch, index }),
+    [wallet.id, branch, index],
+  )
+  return (
+    <VerifyAddressScreen
+      {...screen}
+      account={wallet.account}
+      slot={{ branch, index }}
+      signer={wallet.kind === 'hot' ? null : SIGNERS[wallet.signer ?? 'other']}
+    />
+  )
+}

@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+
+import { AddressText } from '@src/components/kit/address-text'
+import { Button } from '@src/components/kit/button'
+import { CopyButton } from '@src/components/kit/copy-button'
+import { EmptyState } from '@src/components/kit/empty-state'
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { QrView } from '@src/components/kit/qr-view'
+import { Steps } from '@src/components/kit/steps'
+import { Text } from '@src/components/kit/text'
+import {
+  type Account,
+  type AddressSlot,
+  CHANGE,
+} from '@src/lib/bitcoin/account'
+import { deriveAddress } from '@src/lib/bitcoin/derive'
+import { nameOfSlot, pathOfSlot } from '@src/lib/signers/address-check'
+import type { Signer } from '@src/lib/signers/signer-table'
+
+interface VerifyAddressScreenProps {
+  account: Account
+  slot: AddressSlot
+  isUsed: boolean
+  /** Null for a wallet whose keys are on this phone. */
+  signer: Signer | null
+  onBack: () => void
+}
+
+function stepsFor({ qr, addressMenu }: Signer, { index }: AddressSlot) {
+  const list = `open ${addressMenu ?? 'its address list'} and find number ${index}`
+  return [
+    qr
+      ? `Scan this code with the signer, or ${list}.`
+      : `On the signer, ${list}.`,
+    'Compare every group of characters. If any differs, don’t use the address.',
+  ]
+}
+
+export function VerifyAddressScreen({
+  account,
+  slot,
+  isUsed,
+  signer,
+  onBack,
+}: VerifyAddressScreenProps) {
+  const { branch, index } = slot
+  const { address } = useMemo(
+    () => deriveAddress(account, { branch, index }),
+    [account, branch, index],
+  )
+  const [isWarned, setWarned] = useState(false)
+  const page = { title: nameOfSlot(slot), onBack }
+
+  if (isUsed && !isWarned) {
+    return (
+      <Page
+        {...page}
+        footer={
+          <Button
+            label="Show it anyway"
+            variant="secondary"
+            onPress={() => setWarned(true)}
+          />
+        }
+      >
+        <EmptyState
+          icon="alert-triangle"
+          tone="warning"
+          title="This address has been used"
+          message="Giving it out again lets anyone link the payments. Use a fresh one from Receive."
+        />
+      </Page>
+    )
+  }
+  return (
+    <Page {...page} footer={<CopyButton label="Copy address" text={address} />}>
+      {/* Bare and in its usual case: not every signer reads a payment link. */}
+      <QrView label="Address QR code" value={address} maxSize={260} />
+      <View className="items-center gap-1">
+        <AddressText center address={address} />
+        <Text variant="small" tone="muted" tabular selectable>
+          {pathOfSlot(account, slot)}
+        </Text>
+      </View>
+      <Notice tone="warning">
+        {branch === CHANGE &&
+          'This address is for your own change. Don’t give it out.'}
+      </Notice>
+      {signer?.kind === 'psbt' && <Steps steps={stepsFor(signer, slot)} />}
+      <Notice>
+        {signer?.kind === 'card' &&
+          'A TAPSIGNER has no screen, so it cannot show this address.'}
+      </Notice>
+    </Page>
+  )
+}
