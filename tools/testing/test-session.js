@@ -19,6 +19,8 @@ function answerSheetsWith(pin) {
   })
 }
 
+const leaveSheetsOpen = () => stopAnswering()
+
 /** Locks, and waits for the writes that were under way. */
 async function lockTestSession() {
   state('session').lock()
@@ -46,6 +48,7 @@ async function reopenTestSession(pin = TEST_PIN) {
 module.exports = {
   TEST_PIN,
   answerSheetsWith,
+  leaveSheetsOpen,
   lockTestSession,
   reopenTestSession,
   unlockTestSession,

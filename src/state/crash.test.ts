@@ -1,0 +1,204 @@
+import {
+  addressOf,
+  addTestWallet,
+  newLedger,
+  signPayment,
+  TEST_SECRET,
+} from '../../tools/testing/wallet-life'
+import { crashAtEveryWrite, restart } from '../../tools/testing/crash'
+import { phone, resetPhone } from '../../tools/testing/phone'
+import {
+  answerSheetsWith,
+  lockTestSession,
+  TEST_PIN,
+  unlockTestSession,
+} from '../../tools/testing/test-session'
+import { testAccount } from '../../tools/testing/test-wallet'
+import { upkeepRecord } from '../lib/vault/upkeep'
+import { walletSummaryRecord } from '../lib/wallet/wallet-records'
+import { broadcastDraft } from './broadcast'
+import { damagedRecords } from './damage'
+import { vault } from './device'
+import { getDrafts, settleDrafts } from './drafts'
+import { beginImport, finishImport, scanImport } from './import'
+import { getLabels, setLabel } from './labels'
+import { setPreferences } from './preferences'
+import { getRecord } from './records'
+import { withSecret } from './secrets'
+import { beginPinChange } from './security'
+import { currentProfile, useSession } from './session'
+import { setUpPin, unlockWithPin, walletQueue } from './unlock'
+import { syncWallet } from './wallet-sync'
+import { getWalletView } from './wallet-views'
+import { deleteWallet, getWallets } from './wallets'
+
+const [NEW_PIN, WIPE_PIN] = ['246801', '999000']
+const { phrase } = TEST_SECRET
+const account = testAccount()
+
+let ledger
+beforeEach(async () => {
+  ledger = newLedger()
+  await unlockTestSession()
+})
+afterAll(lockTestSession)
+
+/** What the user finds after unlocking. */
+async function profile(pin = TEST_PIN) {
+  await unlockWithPin(pin)
+  answerSheetsWith(pin)
+  const wallets = []
+  for (const { id, name, secretId } of getWallets()) {
+    await settleDrafts(id)
+    wallets.push({
+      name,
+      phrase: await withSecret(secretId, 'Show', secret => secret.phrase),
+      labels: Object.values(getLabels(id)).map(({ label }) => label),
+      drafts: getDrafts(id).map(({ state }) => state),
+      shown: getRecord(walletSummaryRecord, id).balance,
+      balance: (await getWalletView(id)).balance.total,
+    })
+  }
+  expect(damagedRecords()).toBe('')
+  expect(getRecord(upkeepRecord).wasRecovered).toBe(false)
+  return wallets
+}
+
+const status = () => useSession.getState().status
+
+async function fundedWallet() {
+  const wallet = await addTestWallet()
+  ledger.pay(addressOf(account, 0), 100_000)
+  ledger.mine()
+  await syncWallet(wallet.id)
+  return wallet
+}
+
+test('PIN set-up', async () => {
+  await lockTestSession()
+  await restart(resetPhone())
+  const { before, after } = await crashAtEveryWrite(
+    () => setUpPin(TEST_PIN),
+    async () => {
+      const found = status()
+      if (found === 'fresh') await setUpPin(TEST_PIN)
+      else await unlockWithPin(TEST_PIN)
+      return found
+    },
+  )
+  expect([before, after]).toEqual(['fresh', 'locked'])
+})
+
+test('create', async () => {
+  const { before, after, stops } = await crashAtEveryWrite(
+    addTestWallet,
+    profile,
+  )
+  expect(before).toEqual([])
+  expect(after).toMatchObject([{ name: 'Savings', phrase }])
+  expect(stops).toBeGreaterThan(3)
+})
+
+test('import', async () => {
+  const accounts = [account, testAccount('p2pkh')]
+  for (const funded of accounts) ledger.pay(addressOf(funded, 0), 50_000)
+  await setPreferences({ network: 'regtest' })
+  await beginImport({ secret: TEST_SECRET })
+  await scanImport()
+
+  const { before, after } = await crashAtEveryWrite(
+    () => finishImport(accounts),
+    // The wallets are stored first; what the scan had fetched is only a cache.
+    async () => {
+      await unlockWithPin(TEST_PIN)
+      for (const { id } of getWallets()) await syncWallet(id)
+      await restart()
+      return profile()
+    },
+  )
+  expect(before).toEqual([])
+  expect(after).toMatchObject(accounts.map(() => ({ phrase, balance: 50_000 })))
+})
+
+test('PIN change', async () => {
+  await addTestWallet()
+  const { before, after } = await crashAtEveryWrite(
+    async () => (await beginPinChange('main'))(NEW_PIN),
+    async () => {
+      const pins = []
+      for (const pin of [TEST_PIN, NEW_PIN]) {
+        if (await vault.enter(pin).catch(() => null)) pins.push(pin)
+      }
+      return { pins, wallets: await profile(pins[0]) }
+    },
+  )
+  expect(before).toMatchObject({ pins: [TEST_PIN], wallets: [{ phrase }] })
+  expect(after).toEqual({ ...before, pins: [NEW_PIN] })
+})
+
+test('labelling', async () => {
+  const { id } = await addTestWallet()
+  await setLabel(id, 'tx', 'aa', 'Old')
+  const { before, after } = await crashAtEveryWrite(
+    () => setLabel(id, 'tx', 'aa', 'New'),
+    profile,
+  )
+  expect([before[0].labels, after[0].labels]).toEqual([['Old'], ['New']])
+})
+
+test('sync', async () => {
+  const { id } = await fundedWallet()
+  ledger.pay(addressOf(account, 1), 20_000)
+  ledger.pay(addressOf(account, 15), 3000)
+  const { before, after } = await crashAtEveryWrite(
+    () => syncWallet(id),
+    profile,
+  )
+  expect(before).toMatchObject([{ balance: 100_000, shown: 100_000 }])
+  expect(after).toMatchObject([{ balance: 123_000, shown: 123_000 }])
+})
+
+test('broadcast', async () => {
+  const wallet = await fundedWallet()
+  const draftId = await signPayment(wallet, 30_000, 'Rent')
+  const { before, after } = await crashAtEveryWrite(
+    () => broadcastDraft(wallet.id, draftId),
+    profile,
+  )
+  expect(before).toMatchObject([{ drafts: ['signed'], balance: 100_000 }])
+  expect(after).toMatchObject([{ drafts: ['broadcast'], balance: 69_718 }])
+  expect(after[0].labels).toContain('Rent')
+})
+
+test('delete', async () => {
+  const { id, secretId } = await fundedWallet()
+  await setLabel(id, 'tx', 'aa', 'Mine')
+  const { before, after } = await crashAtEveryWrite(
+    () => deleteWallet(id),
+    async () => {
+      const wallets = await profile()
+      await walletQueue(async () => {})
+      const hasSecret = await currentProfile().keychain.hasSecret(secretId)
+      return { wallets, hasSecret, labels: Object.keys(getLabels(id)) }
+    },
+  )
+  expect(before).toMatchObject({ wallets: [{ phrase, labels: ['Mine'] }] })
+  expect(after).toEqual({ wallets: [], hasSecret: false, labels: [] })
+})
+
+test('wipe', async () => {
+  await fundedWallet()
+  await (
+    await beginPinChange('wipe')
+  )(WIPE_PIN)
+  await restart()
+  const { before, after } = await crashAtEveryWrite(
+    () => unlockWithPin(WIPE_PIN).catch(() => {}),
+    async () =>
+      status() === 'locked'
+        ? profile()
+        : [status(), phone.keychain.size, phone.rows.size],
+  )
+  expect(before).toMatchObject([{ phrase, balance: 100_000 }])
+  expect(after).toEqual(['fresh', 0, 0])
+})

@@ -1,0 +1,137 @@
+import { addTestWallet, TEST_SECRET } from '../../tools/testing/wallet-life'
+import { restart, snapshot } from '../../tools/testing/crash'
+import { phone } from '../../tools/testing/phone'
+import {
+  answerSheetsWith,
+  lockTestSession,
+  reopenTestSession,
+  TEST_PIN,
+  unlockTestSession,
+} from '../../tools/testing/test-session'
+import { Cancelled } from '../lib/errors'
+import { removeDeviceBackupFolder } from '../platform/backup-folder'
+import { clearTemporaryFiles } from '../platform/files'
+import { getLabels, setLabel } from './labels'
+import { getPreferences, setPreferences } from './preferences'
+import { withSecret } from './secrets'
+import { beginPinChange, clearEmergencyPin } from './security'
+import { useSecurity } from './security-status'
+import { getServerSettings, setOfflineSwitch } from './server-settings'
+import { lock, useSession } from './session'
+import { isPinSetUpDue, setUpPin, unlockWithPin } from './unlock'
+import {
+  addWatchOnlyWallet,
+  deleteWallet,
+  findWallet,
+  getWallets,
+} from './wallets'
+
+jest.mock('../platform/backup-folder', () => ({
+  removeDeviceBackupFolder: jest.fn(async () => {}),
+}))
+jest.mock('../platform/files', () => ({
+  clearTemporaryFiles: jest.fn(async () => {}),
+}))
+
+const [DECOY, WIPE, CHOSEN] = ['246801', '999000', '555555']
+
+const status = () => useSession.getState().status
+const change = async (role, pin) => (await beginPinChange(role))(pin)
+
+async function setUpDecoy() {
+  await reopenTestSession(DECOY)
+  await setUpPin(CHOSEN)
+  answerSheetsWith(CHOSEN)
+}
+
+let wallet
+beforeEach(async () => {
+  await unlockTestSession()
+  wallet = await addTestWallet()
+  await setLabel(wallet.id, 'tx', 'aa', 'Salary')
+  await change('decoy', DECOY)
+  await change('wipe', WIPE)
+})
+
+test('an empty decoy is a fresh install that still locks', async () => {
+  await reopenTestSession(DECOY)
+  expect([status(), isPinSetUpDue(), getWallets()]).toEqual(['fresh', true, []])
+  lock()
+  expect(status()).toBe('locked')
+
+  await setUpDecoy()
+  expect(status()).toBe('unlocked')
+  await reopenTestSession(CHOSEN)
+  expect(isPinSetUpDue()).toBe(false)
+  await reopenTestSession()
+  expect(getWallets()).toEqual([wallet])
+})
+
+test('the decoy sees no setting, emergency PIN or duplicate of the main profile', async () => {
+  await setPreferences({ theme: 'dark' })
+  await setOfflineSwitch(true)
+  await setUpDecoy()
+
+  expect(getPreferences().theme).toBe('system')
+  expect(getServerSettings().offline).toBe(false)
+  expect(useSecurity.getState()).toMatchObject({
+    hasDecoyPin: false,
+    hasWipePin: false,
+  })
+  expect(findWallet(wallet.account)).toBeUndefined()
+  const { account } = wallet
+  const watched = await addWatchOnlyWallet({ account, signer: null })
+  expect(watched.id).not.toBe(wallet.id)
+  expect(getLabels(watched.id)).toEqual({})
+})
+
+test("nothing done in the decoy changes the main profile's bytes", async () => {
+  await lockTestSession()
+  const before = snapshot()
+  await setUpDecoy()
+  const { id } = await addTestWallet()
+  await setLabel(id, 'tx', 'aa', 'Coffee')
+  await deleteWallet(id)
+  await change('wipe', '777777')
+  await clearEmergencyPin('wipe')
+  await clearEmergencyPin('decoy')
+  await change('main', DECOY)
+  await reopenTestSession(DECOY)
+  await lockTestSession()
+
+  for (const [name, row] of before.rows) expect(phone.rows.get(name)).toBe(row)
+  for (const [name, item] of before.keychain) {
+    if (/^(slots|attempts)/.test(name)) continue
+    expect(phone.keychain.get(name)).toEqual(item)
+  }
+  await reopenTestSession()
+  expect(useSecurity.getState().hasWipePin).toBe(true)
+  expect(await withSecret(wallet.secretId, 'Show', s => s)).toEqual(TEST_SECRET)
+})
+
+test('a PIN change begun before a lock does nothing after it', async () => {
+  const store = await beginPinChange('main')
+  await reopenTestSession(DECOY)
+  await expect(store(CHOSEN)).rejects.toBeInstanceOf(Cancelled)
+  await reopenTestSession(TEST_PIN)
+})
+
+test('the wipe PIN erases both profiles and the files, the device secret first', async () => {
+  await setUpDecoy()
+  await addTestWallet()
+  await restart()
+  jest.clearAllMocks()
+  const removed = []
+  phone.beforeStep = ({ action, key }) =>
+    action === 'remove' && !key.startsWith('attempts') && removed.push(key)
+
+  await expect(unlockWithPin(WIPE)).rejects.toBeInstanceOf(Cancelled)
+  expect([status(), phone.keychain.size, phone.rows.size]).toEqual([
+    'fresh',
+    0,
+    0,
+  ])
+  expect([removed[0], removed.at(-1)]).toEqual(['device-secret', 'wipe'])
+  expect(removeDeviceBackupFolder).toHaveBeenCalled()
+  expect(clearTemporaryFiles).toHaveBeenCalled()
+})
