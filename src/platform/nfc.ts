@@ -131,7 +131,7 @@ export function writeTag(prompt: string, records: NdefRecord[]): Promise<void> {
   return tap(NfcTech.Ndef, prompt, async () => {
     // A Coldcard's tag is read-only except while it waits for a PSBT.
     const { status } = await NfcManager.ndefHandler.getNdefStatus()
-    if (status !== NdefStatus.ReadWrite) {
+    if (status === NdefStatus.ReadOnly) {
       throw new AppError(
         'nfc-read-only',
         'The signer is not waiting for a transaction. Start its NFC signing, then tap again.',

@@ -126,4 +126,14 @@ const nativeNfc = {
     }),
 }
 
-module.exports = { field, nativeNfc, recordsOf }
+/** Call it after `jest.resetModules()`: the library picks its platform as it loads. */
+function runAs(os) {
+  Platform.OS = os
+  const { default: manager } = require('react-native-nfc-manager')
+  // Without the second that it would wait after each tap on Android.
+  const cancel = manager.cancelTechnologyRequest
+  manager.cancelTechnologyRequest = () => cancel({ delayMsAndroid: 0 })
+  return module.exports
+}
+
+module.exports = { field, nativeNfc, recordsOf, runAs }
