@@ -6,7 +6,7 @@ import { deriveAddress } from '../bitcoin/derive'
 import { scriptOfKey } from '../bitcoin/script'
 import { AppError } from '../errors'
 import { breathe } from '../pacing'
-import { type Spend, txidOfOutpoint } from './spend'
+import { type Spend, txidOfOutpoint, voutOfOutpoint } from './spend'
 
 /** BIP125: signals replaceability, and lets the locktime apply. */
 const REPLACEABLE = 0xfffffffd
@@ -59,7 +59,7 @@ export async function buildPsbt(
     const { script, publicKey } = deriveAddress(account, slot)
     psbt.addInput({
       hash: txid,
-      index: Number(outpoint.slice(txid.length + 1)),
+      index: voutOfOutpoint(outpoint),
       sequence: REPLACEABLE,
     })
     // Through `data`, which does not parse the parent again for each input.

@@ -57,7 +57,7 @@ async function groupsOf(
     else byWorth.set(worth, [group])
   }
   await breathe()
-  const worths = Float64Array.from(byWorth.keys()).sort().reverse()
+  const worths = new Float64Array([...byWorth.keys()]).sort().reverse()
   await breathe()
   return Array.from(worths).flatMap(worth => byWorth.get(worth)!)
 }

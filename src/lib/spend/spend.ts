@@ -53,3 +53,6 @@ export function amountOf(spend: Spend): number {
 
 export const shortOutpoint = (outpoint: string): string =>
   `${outpoint.slice(0, 8)}…${outpoint.slice(60)}`
+
+export const voutOfOutpoint = (outpoint: string): number =>
+  Number(outpoint.slice(65))

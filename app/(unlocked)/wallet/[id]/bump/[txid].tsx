@@ -1,0 +1,52 @@
+import { Redirect, useLocalSearchParams } from 'expo-router'
+
+import { Loading } from '@src/components/kit/loading'
+import { Page } from '@src/components/kit/page'
+import { useAction } from '@src/hooks/use-action'
+import { useCommit } from '@src/hooks/use-commit'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useRescue } from '@src/hooks/use-rescue'
+import { useWalletView } from '@src/hooks/use-wallet-view'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import {
+  RESCUE_ACTIONS,
+  type RescueAction,
+} from '@src/lib/spend/rescue-actions'
+import type { WalletTx } from '@src/lib/wallet/view'
+import { RescueScreen } from '@src/screens/send/rescue-screen'
+import { rebroadcast } from '@src/state/broadcast'
+
+export default function BumpRoute() {
+  const { id } = useRouteWallet()
+  const params = useLocalSearchParams<{ txid: string; action?: string }>()
+  const view = useWalletView(id)
+  const tx = view?.byTxid.get(params.txid)
+  const action = RESCUE_ACTIONS.find(known => known === params.action)
+  if (!view) {
+    return (
+      <Page>
+        <Loading />
+      </Page>
+    )
+  }
+  if (!tx || !action) return <Redirect href={`/wallet/${id}`} />
+  return <Bump key={tx.txid} tx={tx} action={action} />
+}
+
+function Bump({ tx, action }: { tx: WalletTx; action: RescueAction }) {
+  const wallet = useRouteWallet()
+  const goBack = useGoBack(`/wallet/${wallet.id}/tx/${tx.txid}`)
+  return (
+    <RescueScreen
+      action={action}
+      network={wallet.account.network}
+      rescue={useRescue(wallet, tx, action)}
+      commit={useCommit(wallet)}
+      rebroadcast={useAction(async () => {
+        await rebroadcast(wallet.id, tx.txid)
+        goBack()
+      })}
+      onBack={goBack}
+    />
+  )
+}

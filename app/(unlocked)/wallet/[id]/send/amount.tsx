@@ -1,0 +1,35 @@
+import { Redirect, router } from 'expo-router'
+
+import { useAction } from '@src/hooks/use-action'
+import { useDrafts } from '@src/hooks/use-drafts'
+import { useLabels } from '@src/hooks/use-labels'
+import { useSendFlow } from '@src/hooks/use-send-flow'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { AmountStep } from '@src/screens/send/amount-step'
+import { discardDraft } from '@src/state/drafts'
+
+export default function AmountRoute() {
+  const { id, account } = useRouteWallet()
+  const flow = useSendFlow()
+  const labels = useLabels(id)
+  const drafts = useDrafts(id).filter(
+    ({ draft, isOutdated }) => !isOutdated && draft.id !== flow.retry?.draftId,
+  )
+  // If it fails, the preview fails in the same way and shows why.
+  const review = useAction(async () => {
+    if (await flow.review()) router.push(`/wallet/${id}/send/review`)
+  })
+  if (!flow.to.recipient || !flow.funds) {
+    return <Redirect href={`/wallet/${id}/send`} />
+  }
+  return (
+    <AmountStep
+      {...{ flow, labels, drafts, review }}
+      funds={flow.funds}
+      network={account.network}
+      onOpenDraft={draftId => router.push(`/wallet/${id}/sign/${draftId}`)}
+      onDiscardDraft={draftId => discardDraft(id, draftId)}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useSendFlow } from '@src/hooks/use-send-flow'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import type { EarlierTry } from '@src/lib/spend/earlier-try'
+import { EarlierTrySheet } from '@src/screens/send/earlier-try-sheet'
+import { RecipientStep } from '@src/screens/send/recipient-step'
+import { useKeysMissing } from '@src/state/secrets'
+
+type Params = Partial<Record<'to' | 'sats' | 'label' | 'coins', string>>
+
+export default function RecipientRoute() {
+  const wallet = useRouteWallet()
+  const flow = useSendFlow()
+  const { to, sats, label, coins } = useLocalSearchParams<Params>()
+  const [earlier, setEarlier] = useState<EarlierTry | null>(null)
+
+  const prefill = useEffectEvent(() => {
+    if (coins) flow.setChosen(String(coins).split(','))
+    if (!to) return
+    flow.to.takeRequest({
+      address: String(to),
+      sats: /^\d{1,15}$/.test(String(sats)) ? Number(sats) : undefined,
+      label: label && String(label),
+    })
+  })
+  useEffect(() => prefill(), [to, sats, label, coins])
+
+  function proceed(retry: EarlierTry | null) {
+    setEarlier(null)
+    flow.setRetry(retry)
+    router.push(`/wallet/${wallet.id}/send/amount`)
+  }
+
+  return (
+    <>
+      <RecipientStep
+        to={flow.to}
+        warnings={flow.addressWarnings}
+        keysMissing={useKeysMissing(wallet)}
+        isReady={flow.funds !== undefined}
+        onScan={() => router.push(`/wallet/${wallet.id}/send/scan`)}
+        onContinue={() => {
+          const found = flow.findEarlierTry()
+          if (found) setEarlier(found)
+          else proceed(null)
+        }}
+        onBack={useGoBack(`/wallet/${wallet.id}`)}
+      />
+      <EarlierTrySheet
+        earlier={earlier}
+        onChoose={proceed}
+        onClose={() => setEarlier(null)}
+      />
+    </>
+  )
+}

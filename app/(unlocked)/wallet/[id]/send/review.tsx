@@ -1,0 +1,26 @@
+import { Redirect, router } from 'expo-router'
+
+import { useCommit } from '@src/hooks/use-commit'
+import { usePreferences } from '@src/hooks/use-preferences'
+import { useSendFlow } from '@src/hooks/use-send-flow'
+import { useRouteWallet } from '@src/hooks/use-wallets'
+import { amountOf } from '@src/lib/spend/spend'
+import { describeWorth } from '@src/screens/send/amount-wording'
+import { ReviewStep } from '@src/screens/send/review-step'
+
+export default function ReviewRoute() {
+  const wallet = useRouteWallet()
+  const { reviewed, amount } = useSendFlow()
+  const { locale } = usePreferences()
+  const commit = useCommit(wallet)
+  if (!reviewed) return <Redirect href={`/wallet/${wallet.id}/send`} />
+  return (
+    <ReviewStep
+      {...reviewed}
+      worth={describeWorth(amountOf(reviewed.proposal.spend), amount, locale)}
+      network={wallet.account.network}
+      commit={commit}
+      onBack={router.back}
+    />
+  )
+}

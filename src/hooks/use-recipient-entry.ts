@@ -1,0 +1,85 @@
+import { useForm, useStore } from '@tanstack/react-form'
+import { useMemo, useState } from 'react'
+
+import { parseAddress } from '@src/lib/bitcoin/address'
+import { describeError } from '@src/lib/errors'
+import {
+  isPaymentUri,
+  parsePaymentUri,
+  type PaymentRequest,
+} from '@src/lib/formats/payment-uri'
+import { MAX_TYPED_LABEL } from '@src/lib/labels/labels'
+import { addressField, isPaste, readField } from '@src/lib/spend/send-form'
+import type { Wallet } from '@src/lib/wallet/wallet'
+import { readClipboard } from '@src/platform/clipboard'
+import { findOwnAddress } from '@src/state/wallet-views'
+
+import { useAction } from './use-action'
+import { useOutcome } from './use-outcome'
+
+/** Who is paid, and the note. `onAmount` gets the amount that a payment link asks for. */
+export function useRecipientEntry(
+  { id, account: { network } }: Wallet,
+  onAmount: (sats: number) => void,
+) {
+  const form = useForm({ defaultValues: { address: '', label: '' } })
+  const values = useStore(form.store, state => state.values)
+  const [linkError, setLinkError] = useState<string | null>(null)
+  const { value: parsed, error } = useMemo(
+    () => readField(addressField(network), values.address),
+    [network, values.address],
+  )
+  const lookUp = useMemo(
+    () =>
+      parsed
+        ? async () => ({
+            ...parsed,
+            slot: await findOwnAddress(id, parsed.script),
+          })
+        : null,
+    [id, parsed],
+  )
+  const found = useOutcome(lookUp)
+
+  const setLabel = (text: string) =>
+    form.setFieldValue('label', text.slice(0, MAX_TYPED_LABEL))
+
+  function takeRequest({ address, sats, label, message }: PaymentRequest) {
+    setLinkError(null)
+    form.setFieldValue('address', address)
+    const note = label || message
+    if (note) setLabel(note)
+    if (sats) onAmount(sats)
+  }
+
+  function setAddress(text: string) {
+    const isLink = isPaymentUri(text.trim())
+    const wasPasted = isPaste(form.getFieldValue('address'), text)
+    takeRequest({ address: text })
+    if (!isLink || !wasPasted) return
+    try {
+      const request = parsePaymentUri(text.trim())
+      takeRequest({ ...request, ...parseAddress(request.address, network) })
+    } catch (failure) {
+      setLinkError(describeError(failure))
+    }
+  }
+
+  const paste = useAction(async () =>
+    setAddress((await readClipboard()).trim()),
+  )
+
+  return {
+    ...values,
+    // Never the one looked up for what the field held before.
+    recipient: found.value?.script === parsed?.script ? found.value : undefined,
+    error: linkError ?? error ?? found.error,
+    pasteError: paste.error,
+    paste: paste.run,
+    setAddress,
+    setLabel,
+    takeRequest,
+  }
+}
+
+export type RecipientEntry = ReturnType<typeof useRecipientEntry>

@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react'
+
+import { labelOf } from '@src/lib/labels/labels'
+import { draftsRecord, isOpen } from '@src/lib/spend/draft'
+import { foreignFeeOf } from '@src/lib/spend/foreign-fee'
+import { lowestRescueRate, planRescue } from '@src/lib/spend/rescue'
+import type { RescueAction } from '@src/lib/spend/rescue-actions'
+import { txidOfOutpoint } from '@src/lib/spend/spend'
+import { replacementWarnings, spendWarnings } from '@src/lib/spend/warnings'
+import type { WalletTx } from '@src/lib/wallet/view'
+import type { Wallet } from '@src/lib/wallet/wallet'
+import { chainClient } from '@src/state/connection'
+import type { Proposal } from '@src/state/spending'
+
+import { useFeeChoice } from './use-fee-choice'
+import { useLabels } from './use-labels'
+import { useOutcome } from './use-outcome'
+import { useRecord } from './use-record'
+import { useSpendContext } from './use-spend-context'
+
+/** A way out for a stuck transaction, planned at the chosen rate. */
+export function useRescue(wallet: Wallet, tx: WalletTx, action: RescueAction) {
+  const { network } = wallet.account
+  const isChild = action === 'child'
+  const [lookUpFee] = useState(() =>
+    tx.feeSats === null
+      ? async () => foreignFeeOf(tx, chainClient(network))
+      : null,
+  )
+  const lookedUp = useOutcome(lookUpFee)
+  const isLookingUp = lookUpFee !== null && Object.keys(lookedUp).length === 0
+  const foreignFee = lookedUp.value ?? null
+  const fee = useFeeChoice(network, 'fast', lowestRescueRate(tx, foreignFee))
+
+  // An earlier way out that is not sent yet spends the same coins.
+  const drafts = useRecord(draftsRecord, wallet.id)
+  const { txid } = tx
+  const supersedes = useMemo(
+    () =>
+      drafts
+        .filter(isOpen)
+        .filter(({ purpose, replaces, spend }) =>
+          purpose === 'child'
+            ? isChild && txidOfOutpoint(spend.inputs[0]!.outpoint) === txid
+            : replaces === txid,
+        )
+        .map(({ id }) => id),
+    [drafts, isChild, txid],
+  )
+  const context = useSpendContext(wallet, supersedes)
+  const oldLabel = labelOf(useLabels(wallet.id), 'tx', txid)
+  const label =
+    action === 'cancel' && oldLabel ? `Cancelled: ${oldLabel}` : oldLabel
+
+  const { rate } = fee
+  const plan = useMemo(() => {
+    if (!context || !rate || isLookingUp) return null
+    return async () => {
+      const spend = await planRescue(context, { action, tx, rate, foreignFee })
+      const replaces = isChild ? null : tx.txid
+      const proposal: Proposal = {
+        spend,
+        purpose: action,
+        label,
+        replaces,
+        supersedes,
+      }
+      const warnings = [
+        ...(isChild ? [] : replacementWarnings(context.funds, spend, tx)),
+        ...spendWarnings(context.funds, spend),
+      ]
+      return { proposal, warnings }
+    }
+  }, [
+    context,
+    rate,
+    isLookingUp,
+    action,
+    tx,
+    foreignFee,
+    isChild,
+    label,
+    supersedes,
+  ])
+
+  const presentFee = tx.feeSats ?? foreignFee
+  return {
+    fee,
+    /** Null when the server could not tell. */
+    presentRate: presentFee === null ? null : presentFee / tx.vsize,
+    isLookingUp,
+    planned: useOutcome(plan),
+  }
+}
+
+export type Rescue = ReturnType<typeof useRescue>

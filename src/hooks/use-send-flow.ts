@@ -1,0 +1,116 @@
+import { createContext, useContext, useMemo, useState } from 'react'
+
+import { MIN_FEE_RATE } from '@src/lib/spend/fees'
+import { earlierTryTo, type EarlierTry } from '@src/lib/spend/earlier-try'
+import { planPayment } from '@src/lib/spend/payment'
+import { recipientWarnings, spendWarnings } from '@src/lib/spend/warnings'
+import type { Outpoint } from '@src/lib/wallet/view'
+import type { Wallet } from '@src/lib/wallet/wallet'
+import { getDrafts } from '@src/state/drafts'
+import { getLabels } from '@src/state/labels'
+import type { Proposal } from '@src/state/spending'
+
+import { useAmountEntry } from './use-amount-entry'
+import { useFeeChoice } from './use-fee-choice'
+import { useOutcome } from './use-outcome'
+import { useRecipientEntry } from './use-recipient-entry'
+import { useSpendContext } from './use-spend-context'
+
+/** All that the steps of Send share. */
+export function useNewSendFlow(wallet: Wallet) {
+  const { network } = wallet.account
+  const amount = useAmountEntry(network)
+  const to = useRecipientEntry(wallet, amount.setSats)
+  const fee = useFeeChoice(network, 'normal', MIN_FEE_RATE)
+  const [chosen, setChosen] = useState<Outpoint[]>([])
+  const [retry, setRetry] = useState<EarlierTry | null>(null)
+  const supersedes = useMemo(
+    () => (retry?.draftId ? [retry.draftId] : []),
+    [retry],
+  )
+  const context = useSpendContext(wallet, supersedes)
+  // Fixed when Review opens, so that no price, estimate or sync changes it there.
+  const [reviewed, setReviewed] = useState<{
+    proposal: Proposal
+    warnings: string[]
+  }>()
+
+  const { recipient } = to
+  const { sats } = amount
+  const { rate } = fee
+  const addressWarnings = useMemo(
+    () =>
+      context && recipient
+        ? recipientWarnings(context.funds, recipient.script, !!recipient.slot)
+        : [],
+    [context, recipient],
+  )
+  const plan = useMemo(() => {
+    if (!context || !recipient || !sats || !rate) return null
+    const { script, slot } = recipient
+    return async () => {
+      const spend = await planPayment(context, {
+        recipient: { script, slot },
+        sats,
+        rate,
+        chosen,
+        retried: retry?.outpoints ?? [],
+      })
+      return { spend, warnings: spendWarnings(context.funds, spend) }
+    }
+  }, [context, recipient, sats, rate, chosen, retry])
+  const preview = useOutcome(plan)
+
+  return {
+    to,
+    amount,
+    fee,
+    funds: context?.funds,
+    chosen,
+    setChosen,
+    retry,
+    addressWarnings,
+    preview,
+    reviewed,
+    findEarlierTry: () =>
+      context && recipient
+        ? earlierTryTo(
+            recipient.script,
+            getDrafts(wallet.id),
+            context.funds.view,
+            getLabels(wallet.id),
+          )
+        : null,
+    setRetry(earlier: EarlierTry | null) {
+      setRetry(earlier)
+      if (earlier && !amount.text && !amount.isMax) amount.setSats(earlier.sats)
+      if (earlier && !to.label) to.setLabel(earlier.label)
+    },
+    /** Plans afresh, since the preview may be a keystroke behind. */
+    async review(): Promise<boolean> {
+      if (!plan) return false
+      const { spend, warnings } = await plan()
+      setReviewed({
+        proposal: {
+          spend,
+          purpose: 'payment',
+          label: to.label.trim(),
+          replaces: retry?.txid ?? null,
+          supersedes,
+        },
+        warnings: [...addressWarnings, ...warnings],
+      })
+      return true
+    },
+  }
+}
+
+export type SendFlow = ReturnType<typeof useNewSendFlow>
+
+export const SendFlowContext = createContext<SendFlow | null>(null)
+
+export function useSendFlow(): SendFlow {
+  const flow = useContext(SendFlowContext)
+  if (!flow) throw new Error('Only a route under /send has a payment.')
+  return flow
+}

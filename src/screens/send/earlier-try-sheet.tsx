@@ -1,0 +1,45 @@
+import { Button } from '@src/components/kit/button'
+import { useKit } from '@src/components/kit/kit-context'
+import { Sheet } from '@src/components/kit/sheet'
+import { Text } from '@src/components/kit/text'
+import { formatSats } from '@src/lib/money/format'
+import type { EarlierTry } from '@src/lib/spend/earlier-try'
+
+interface EarlierTrySheetProps {
+  /** Null while the sheet is closed. */
+  earlier: EarlierTry | null
+  /** With null for a second payment. */
+  onChoose: (replaced: EarlierTry | null) => void
+  onClose: () => void
+}
+
+export function EarlierTrySheet({
+  earlier,
+  onChoose,
+  onClose,
+}: EarlierTrySheetProps) {
+  const { unit, locale } = useKit()
+  const amount = formatSats(earlier?.sats ?? 0, unit, locale)
+  return (
+    <Sheet
+      visible={earlier !== null}
+      title="Replace the earlier payment?"
+      onClose={onClose}
+    >
+      <Text tone="muted">
+        {earlier?.draftId
+          ? `A payment of ${amount} to this address is prepared, but not known to be sent.`
+          : `A payment of ${amount} to this address was dropped, but could still confirm.`}{' '}
+        A replacement spends the same coins, so only one of the two can ever be
+        paid.
+      </Text>
+      <Button label="Replace it" onPress={() => onChoose(earlier)} />
+      <Button
+        label="Make a second payment"
+        variant="secondary"
+        className="-mt-2"
+        onPress={() => onChoose(null)}
+      />
+    </Sheet>
+  )
+}
