@@ -15,6 +15,8 @@ export interface SyncPlan {
   /** Never read, or not read at the last attempt. */
   unread: AddressSlot[]
   quiet: AddressSlot[]
+  /** Our broadcasts that are taken to be in the mempool. */
+  sent: string[]
 }
 
 export async function planSync(
@@ -23,11 +25,15 @@ export async function planSync(
   lastRevealed: number,
 ): Promise<SyncPlan> {
   const bearing = [new Set<number>(), new Set<number>()] as const
+  const sent: string[] = []
   const bear = ({ branch, index }: AddressSlot) => bearing[branch].add(index)
   await each(view.coins, ({ slot }) => bear(slot))
   await each(view.unlisted, bear)
-  await each(view.history, ({ status, inputs, outputs }) => {
-    if (status.state !== 'pending') return
+  await each(view.history, ({ txid, inputs, outputs }) => {
+    // Also one that has lost a conflict: it counts again if the winner goes.
+    const { sighting, sentHere } = facts.transaction(txid)!
+    if (sighting?.state !== 'pending') return
+    if (sentHere) sent.push(txid)
     for (const { own } of inputs) if (own) bear(own.slot)
     for (const { slot } of outputs) if (slot) bear(slot)
   })
@@ -39,7 +45,13 @@ export async function planSync(
     if (!view.usedIndexes[RECEIVE].has(index)) open.add(index)
   }
 
-  const plan: SyncPlan = { open: [], loadBearing: [], unread: [], quiet: [] }
+  const plan: SyncPlan = {
+    open: [],
+    loadBearing: [],
+    unread: [],
+    quiet: [],
+    sent,
+  }
   for (const branch of [RECEIVE, CHANGE] as const) {
     await each(facts.addresses[branch].entries(), ([index, address]) => {
       const { reading, trouble } = address

@@ -13,7 +13,7 @@ import { BranchScan } from './branch-scan'
 import { type FactsView, viewOf } from './build-view'
 import { each } from './each'
 import type { Facts } from './facts'
-import { planSync, takeSweep } from './sync-plan'
+import { planSync, type SyncPlan, takeSweep } from './sync-plan'
 import { lastUsedIndex } from './unused-index'
 
 export interface SyncOptions {
@@ -87,7 +87,7 @@ class SyncRun {
     const plan = await planSync(this.facts, this.before, revealed)
     await each([...watched, ...plan.open], this.visit)
 
-    const settling = this.settle(plan.loadBearing).catch(error => {
+    const settling = this.settle(plan).catch(error => {
       this.fail(error)
       this.isBroken = true
     })
@@ -184,8 +184,8 @@ class SyncRun {
     }
   }
 
-  /** Follows the money from the given addresses to where it lies now, then applies all that was held. */
-  private async settle(roots: AddressSlot[]): Promise<void> {
+  /** Follows the money from the load-bearing addresses to where it lies now, then applies all that was held. */
+  private async settle({ loadBearing, sent }: SyncPlan): Promise<void> {
     const followed = new Set<string>()
     const steps: Promise<void>[] = []
     const follow = (slot: AddressSlot) => {
@@ -202,11 +202,11 @@ class SyncRun {
       this.track(step)
       steps.push(step)
     }
-    await each(roots, follow)
+    await each(loadBearing, follow)
     const tip = await this.reader.tip
     this.refuseLaggingServer(tip)
     while (steps.length > 0) await Promise.all(steps.splice(0))
-    const forgotten = await this.findForgotten()
+    const forgotten = await this.findForgotten(sent)
     if (this.isStopped()) throw new Cancelled()
 
     this.facts.setTip(tip)
@@ -229,21 +229,20 @@ class SyncRun {
   }
 
   /** Our pending broadcasts that no history lists and the server does not know. */
-  private async findForgotten(): Promise<string[]> {
+  private async findForgotten(sent: string[]): Promise<string[]> {
     const lists = (slot: AddressSlot | null | undefined, txid: string) => {
       const address = slot && this.facts.addressAt(slot)
       if (!address || address.trouble) return false
       const { reading } = this.held!.get(address.script) ?? address
       return !!reading?.txids.includes(txid)
     }
-    const unlisted = this.before.history.filter(
-      ({ txid, status, inputs, outputs }) =>
-        status.state === 'pending' &&
-        this.facts.transaction(txid)!.sentHere &&
+    const txids = sent.filter(txid => {
+      const { inputs, outputs } = this.before.byTxid.get(txid)!
+      return (
         !inputs.some(({ own }) => lists(own?.slot, txid)) &&
-        !outputs.some(({ slot }) => lists(slot, txid)),
-    )
-    const txids = unlisted.map(({ txid }) => txid)
+        !outputs.some(({ slot }) => lists(slot, txid))
+      )
+    })
     const known = await Promise.all(
       txids.map(txid => this.reader.isKnownToServer(txid)),
     )
