@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { useAction } from '@src/hooks/use-action'
+import { useGoBack } from '@src/hooks/use-go-back'
 import { useNetworksInUse } from '@src/hooks/use-networks-in-use'
 import { useServerSettings } from '@src/hooks/use-servers'
 import { PrivacyScreen } from '@src/screens/settings/privacy-screen'
@@ -24,7 +25,7 @@ export default function PrivacyRoute() {
       onServer={network =>
         router.push({ pathname: '/settings/server', params: { network } })
       }
-      onBack={router.back}
+      onBack={useGoBack('/settings')}
     />
   )
 }

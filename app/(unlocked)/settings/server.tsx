@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
 
+import { useGoBack } from '@src/hooks/use-go-back'
 import { useNetworksInUse } from '@src/hooks/use-networks-in-use'
 import { useServerForm } from '@src/hooks/use-server-form'
 import { useServerSettings } from '@src/hooks/use-servers'
@@ -25,7 +26,7 @@ function NetworkServer({ network }: { network: NetworkId }) {
       standard={defaultServer(network)}
       isOfflineMode={offline}
       form={useServerForm(network, custom[network])}
-      onBack={router.back}
+      onBack={useGoBack('/')}
     />
   )
 }
