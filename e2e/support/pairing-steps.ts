@@ -1,9 +1,15 @@
 import { expect, type Page } from '@playwright/test'
 
-// Each step starts on the Import page, and the importing ones end as the scan begins.
+import { beginSetup } from './setup-steps'
+
+// The pairing and importing steps start on the Import page, and end on Scan Progress.
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click()
+
+/** From a fresh page, Onboarding or Home. */
+export const openImport = (page: Page) =>
+  beginSetup(page, 'Import or pair a signer')
 
 /** Opens a signer's own pairing steps. `name` is as in the signer table. */
 export async function chooseSigner(page: Page, name: string) {

@@ -43,12 +43,7 @@ const optionsSchema = z.object({
 type Options = z.infer<typeof optionsSchema>
 
 /** The classifier's answers for a file that is none of its kinds. */
-const MAYBE_PRICES = [
-  'unrecognised',
-  'not-text',
-  'unknown-json',
-  'invalid-json',
-]
+const MAYBE_PRICES = ['unrecognised', 'not-text', 'unknown-json']
 
 function parseCommand(args: string[]) {
   const names = [...Object.keys(optionsSchema.shape), ...TOPICS]

@@ -4,7 +4,7 @@ import { AppError } from '../errors'
 import { refuseLargeFile } from '../files'
 import { MAX_LABEL_FILE_BYTES } from '../labels/bip329'
 import { createJoiner, encodingOfFrame } from '../qr/joiner'
-import { damagedMessage, type QrMessage } from '../qr/message'
+import { damagedMessage, type QrMessage, tooLarge } from '../qr/message'
 import type { Classified } from './classified'
 import { isLabelText, readText, tidy } from './content'
 import { readTransactionBytes } from './transaction-data'
@@ -21,6 +21,7 @@ export interface ClassifyOptions {
 export const MAX_INPUT_BYTES = MAX_LABEL_FILE_BYTES
 /** Enough for the largest PSBT that a signer takes, in hex. */
 const MAX_OTHER_BYTES = 5_000_000
+const MAX_FRAMES = 10_000
 const LABEL_SAMPLE = 4000
 
 function readBytes(bytes: Uint8Array, read: (text: string) => Classified) {
@@ -53,7 +54,7 @@ function readMessage(message: QrMessage): Classified {
 function framesIn(text: string): string[] {
   const frames: string[] = []
   let isOpen = false
-  for (const line of text.split('\n').map(raw => raw.trim())) {
+  for (const line of text.split('\n')) {
     if (encodingOfFrame(line)) frames.push(line)
     else if (isOpen && /^([A-Z0-9]+|[a-z]+)$/.test(line)) {
       frames[frames.length - 1] += line
@@ -66,6 +67,7 @@ function framesIn(text: string): string[] {
 function readTextOrFrames(text: string): Classified {
   const frames = framesIn(text)
   if (frames.length === 0) return readText(text)
+  if (frames.length > MAX_FRAMES) throw tooLarge()
   const joiner = createJoiner()
   let failure = damagedMessage() as AppError
   for (const frame of frames) {

@@ -31,7 +31,10 @@ export const tidy = (text: string) =>
     .replace(/[\u201c\u201d]/g, '"')
     .replace(/\u00a0/g, ' ')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/^(> |>$)+/gm, '')
+    .split('\n')
+    .map(line => line.replace(/^(> |>$){1,9}/, '').trim())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
     .trim()
 
 /** BIP329: an object with a type and a reference, alone on its line. */

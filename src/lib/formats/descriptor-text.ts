@@ -19,6 +19,9 @@ const PRIVATE_KEY =
   /[xyztuvYZUV]prv[0-9A-Za-z]{20}|(^|[\s(\],:"])([59][1-9A-HJ-NP-Za-km-z]{50}|[KLc][1-9A-HJ-NP-Za-km-z]{51})($|[\s),/"])/
 const SINGLE_KEY = /^(0[23][0-9a-f]{64}|04[0-9a-f]{128})$/i
 const KEY_LENGTH = 111
+/** Several times the largest multisig descriptor, so that even that is named. */
+const MAX_DESCRIPTOR_LENGTH = 10_000
+const MAX_TEXT_LENGTH = 100_000
 
 const damagedDescriptor = () =>
   new AppError(
@@ -37,7 +40,7 @@ export function readKeyExpression(
 ): FoundAccounts {
   const [, fingerprint, path, key, branches = ''] =
     KEY_EXPRESSION.exec(text) ?? []
-  if (!key) throw damagedDescriptor()
+  if (!key || key.length > KEY_LENGTH * 2) throw damagedDescriptor()
   if (isSingleKey(key)) throw refusal('single-key')
   const found = accountsOfKey({
     key,
@@ -56,7 +59,8 @@ export function readKeyExpression(
 
 export function readDescriptor(text: string): FoundAccounts {
   const [body = '', ...sums] = text.split('#')
-  if (/[^ -~]/.test(body)) throw damagedDescriptor()
+  if (body.length > MAX_DESCRIPTOR_LENGTH || /[^ -~]/.test(body))
+    throw damagedDescriptor()
   if (sums.length > 0 && sums.join('#') !== checksum(body)) {
     throw new AppError(
       'descriptor-checksum',
@@ -94,7 +98,7 @@ function findDescriptors(text: string): string[] {
       if (text[end] === '(') depth++
       if (text[end] === ')') depth--
     }
-    if (text[end] === ')') throw damagedDescriptor()
+    if (/[\w)]/.test(text[end] ?? '')) throw damagedDescriptor()
     const inside = text.slice(start.lastIndex, end).replace(/\s/g, '')
     const sum = checksumAt(text.slice(end, end + 40))
     found.push(`${match[2]!.toLowerCase()}(${inside}${sum}`)
@@ -125,6 +129,7 @@ function findKeyExpression(text: string): string {
 
 /** The accounts of the descriptors or the key in a text. Null if it has neither. */
 export function readKeyText(text: string): FoundAccounts | null {
+  if (text.length > MAX_TEXT_LENGTH) return null
   if (/^policy:\s?\d+ ?(of|\/) ?\d+/im.test(text)) throw refusal('multisig')
   const descriptors = findDescriptors(text)
   if (descriptors.length > 0) return gatherAccounts(descriptors, readDescriptor)

@@ -19,6 +19,7 @@ import { readDescriptor } from './descriptor-text'
 import { refusal } from './refusals'
 
 const text = z.string().trim()
+const keyText = text.max(200)
 const optionalText = text.optional().catch(undefined)
 
 /** A fingerprint that is missing or unreadable stays unknown. */
@@ -35,7 +36,7 @@ const integerFingerprint = z
   .catch(undefined)
 
 const sectionSchema = z.object({
-  xpub: text,
+  xpub: keyText,
   deriv: optionalText,
   derivation: optionalText,
   first: optionalText,
@@ -45,15 +46,20 @@ const sectionSchema = z.object({
 
 const electrumSchema = z.object({
   keystore: z.object({
-    xpub: text,
+    xpub: keyText,
     derivation: optionalText,
     root_fingerprint: hexFingerprint,
-    ckcc_xfp: integerFingerprint,
+    ckcc_xfp: z
+      .preprocess(
+        value => (typeof value === 'string' ? Number(value) : value),
+        integerFingerprint,
+      )
+      .optional(),
   }),
 })
 
 const wasabiSchema = z.object({
-  ExtPubKey: text,
+  ExtPubKey: keyText,
   MasterFingerprint: hexFingerprint,
   AccountKeyPath: optionalText,
 })

@@ -61,9 +61,7 @@ const fromHex = (digits: string) =>
 function findHex(text: string): string | undefined {
   const start = text.search(/(\b|0x)(70736274ff|0[123]000000)[0-9a-f\s]{40}/i)
   if (start < 0) return undefined
-  const [paragraph = ''] = text
-    .slice(start)
-    .split(/\n\s*\n(?![0-9a-f]{16})/i, 1)
+  const [paragraph = ''] = text.slice(start).split(/\n\n(?![0-9a-f]{16})/i, 1)
   return /^(?:0x)?([0-9a-f\s]+)\b/i.exec(paragraph)?.[1]?.replace(/\s/g, '')
 }
 
@@ -71,7 +69,7 @@ function findHex(text: string): string | undefined {
 export function readTransactionText(text: string): Classified | null {
   const base64 = BASE64_PSBT.exec(text)?.[0]
   if (base64) {
-    const [paragraph = ''] = base64.split(/\n\s*\n(?![\w+/]{16})|\n-/, 1)
+    const [paragraph = ''] = base64.split(/\n\n(?![\w+/]{16})|\n-/, 1)
     return readTransactionBytes(fromBase64(paragraph))
   }
   const digits = findHex(text)

@@ -1,0 +1,31 @@
+import { type Href, useRouter } from 'expo-router'
+
+import { useAction } from '@src/hooks/use-action'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { usePreferences } from '@src/hooks/use-preferences'
+import type { NetworkId } from '@src/lib/bitcoin/network'
+import { ImportHub, type ImportWay } from '@src/screens/import/import-hub'
+import { setPreferences } from '@src/state/preferences'
+
+const ROUTES: Record<ImportWay, Href> = {
+  signer: '/import/pair',
+  phrase: '/import/phrase',
+  seedQr: '/import/scan?phrase=1',
+  key: '/import/key',
+}
+
+export default function ImportRoute() {
+  const router = useRouter()
+  const switchNetwork = useAction((network: NetworkId) =>
+    setPreferences({ network }),
+  )
+  return (
+    <ImportHub
+      network={usePreferences().network}
+      error={switchNetwork.error}
+      onNetwork={switchNetwork.run}
+      onChoose={way => router.push(ROUTES[way])}
+      onBack={useGoBack('/')}
+    />
+  )
+}
