@@ -57,7 +57,7 @@ export function HomeScreen({
             {isMixed ? `${caption} on ${NETWORKS[network].label}` : caption}
           </Text>
           <Amount variant="display" sats={sats} testID="total" />
-          <FiatAmount sats={sats} network={network} withSource />
+          <FiatAmount sats={sats} network={network} withSource center />
         </TintedHeader>
       }
     >

@@ -77,7 +77,13 @@ export function TransactionScreen({
           tone={isVoid(tx) ? 'muted' : 'ink'}
         />
         {!isVoid(tx) && (
-          <FiatAmount sats={sats} network={network} time={tx.time} withSource />
+          <FiatAmount
+            sats={sats}
+            network={network}
+            time={tx.time}
+            withSource
+            center
+          />
         )}
         <Badge {...STATES[status.state]} />
       </View>

@@ -54,7 +54,7 @@ export function WalletOverview({
         {sats !== null ? (
           <>
             <Amount variant="display" sats={sats} testID="balance" />
-            <FiatAmount sats={sats} network={network} withSource />
+            <FiatAmount sats={sats} network={network} withSource center />
             <BalancePart sats={balance?.pending} state="pending" />
             <BalancePart sats={balance?.immature} state="not yet spendable" />
           </>
