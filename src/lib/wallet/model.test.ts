@@ -4,7 +4,6 @@ import { PRACTICE_CLIENTS } from '../../../tools/practice/clients'
 import { Ledger } from '../../../tools/practice/ledger'
 import { MemoryClient } from '../../../tools/practice/memory-client'
 import { startPractice } from '../../../tools/practice/server'
-import { WalletModel } from '../../../tools/testing/wallet-model'
 
 // Every history derives the same few addresses, which would be most of the time.
 jest.mock('../bitcoin/derive', () => {
@@ -17,6 +16,7 @@ jest.mock('../bitcoin/derive', () => {
     )
   return { ...rest, deriveAddresses }
 })
+const { WalletModel } = require('../../../tools/testing/wallet-model')
 
 /** TEST_SIZE=20 plays twenty times as many histories. TEST_SEED plays others. */
 const SIZE = Number(process.env.TEST_SIZE ?? 1)
