@@ -55,7 +55,9 @@ export function QrCamera({ takesStills, onCode, onTrouble }: QrCameraProps) {
   const reportCode = useEffectEvent(onCode)
   const reportTrouble = useEffectEvent(onTrouble)
 
-  useEffect(() => reportTrouble(granted === false ? 'denied' : null), [granted])
+  useEffect(() => {
+    reportTrouble(granted === false ? 'denied' : null)
+  }, [granted])
 
   useEffect(() => {
     if (!granted || !takesStills) return
