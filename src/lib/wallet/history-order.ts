@@ -27,7 +27,7 @@ async function byAge({ nodes }: TxGraph): Promise<TxNode[]> {
 
   dead.sort(bySeenTime).reverse()
   const ordered: TxNode[] = []
-  await each(Uint32Array.from(blocks.keys()).sort(), height => {
+  await each(new Uint32Array([...blocks.keys()]).sort(), height => {
     const { time, txids } = blocks.get(height)!
     while (dead.length > 0 && dead[dead.length - 1]!.fact.firstSeen <= time) {
       ordered.push(dead.pop()!)
