@@ -1,0 +1,109 @@
+import { writeStoreFixture } from '../../tools/testing/write-store-fixture'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { hex } from '@scure/base'
+
+import { restart } from '../../tools/testing/crash'
+import { phone } from '../../tools/testing/phone'
+import {
+  lockTestSession,
+  reopenTestSession,
+  TEST_PIN,
+} from '../../tools/testing/test-session'
+import { TEST_PHRASE } from '../../tools/testing/test-wallet'
+import { ChunkStore } from '../lib/storage/chunk-store'
+import { device, vault } from './device'
+import { getDrafts } from './drafts'
+import { getLabels } from './labels'
+import { getPreferences } from './preferences'
+import { loadRecord } from './records'
+import { withSecret } from './secrets'
+import { currentProfile } from './session'
+import { unlockWithPin } from './unlock'
+import { getWalletView } from './wallet-views'
+import { getWallets } from './wallets'
+
+// Every release must open this file as it is. A new format gets a file of its own.
+const FIXTURE = join(__dirname, 'fixtures/store-format-1.json')
+const PINS = { decoy: '246801', wipe: '999000' }
+
+require('react-native-quick-crypto').hasRealScryptCost = true
+
+function recordKinds() {
+  const lib = join(__dirname, '../lib')
+  return readdirSync(lib, { recursive: true })
+    .map(name => join(lib, name))
+    .filter(file => /(?<!\.test)\.ts$/.test(file))
+    .filter(file => /^export const \w+: RecordKind</m.test(read(file)))
+    .flatMap(file => Object.values(require(file)))
+    .filter(value => value?.tier)
+}
+
+const read = file => readFileSync(file, 'utf8')
+
+beforeAll(async () => {
+  if (process.env.WRITE_STORE_FIXTURE) await writeStoreFixture(FIXTURE, PINS)
+})
+beforeEach(() => {
+  const { keychain, rows } = JSON.parse(read(FIXTURE))
+  return restart({
+    keychain: Object.entries(keychain).map(([name, password]) => [
+      name,
+      { password },
+    ]),
+    rows: Object.entries(rows),
+  })
+})
+afterAll(lockTestSession)
+
+test('the main PIN opens the wallets, their secret and what the user made', async () => {
+  await reopenTestSession()
+  const [hot, cold] = getWallets()
+  expect([hot.name, cold.name, cold.signer]).toEqual([
+    'Savings',
+    'Cold',
+    'krux',
+  ])
+  expect(await withSecret(hot.secretId, 'Show', s => s.phrase)).toBe(
+    TEST_PHRASE,
+  )
+  expect(Object.values(getLabels(hot.id))).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ type: 'tx', label: 'Salary ₿' }),
+      expect.objectContaining({ type: 'output', spendable: false }),
+    ]),
+  )
+  expect(getDrafts(hot.id).map(({ state }) => state)).toEqual([
+    'broadcast',
+    'signed',
+  ])
+  expect((await getWalletView(hot.id)).balance.total).toBe(149_718)
+  expect(getPreferences()).toMatchObject({ theme: 'dark', fiatCode: 'EUR' })
+})
+
+test('every record that the user made is still read by its kind', async () => {
+  const key = hex.decode((await vault.enter(TEST_PIN)).slot.keys.records)
+  const chunks = new ChunkStore(device.rows, device.crypto, key)
+  const { entries } = await chunks.readManifest()
+  const kinds = recordKinds()
+  await reopenTestSession()
+
+  const unread = []
+  for (const entry of entries.filter(({ tier }) => tier === 'user')) {
+    const kind = kinds.find(({ name }) => name === entry.kind)
+    if (kind) await loadRecord(kind, entry.scope)
+    const isRead = kind && currentProfile().records.isIntact(kind, entry.scope)
+    if (!isRead) unread.push(entry.kind)
+  }
+  expect(entries.length).toBeGreaterThan(10)
+  expect(unread).toEqual([])
+})
+
+test('the emergency PINs still work', async () => {
+  await reopenTestSession(PINS.decoy)
+  expect(getWallets()).toMatchObject([{ name: 'Pocket money' }])
+  await restart()
+  await unlockWithPin(PINS.wipe).catch(() => {})
+  expect(phone.keychain.size).toBe(0)
+})

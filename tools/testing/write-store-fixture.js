@@ -1,0 +1,60 @@
+// Makes the stored fixture of a format: see `WRITE_STORE_FIXTURE` in docs/security.md.
+const life = require('./wallet-life')
+const { writeFileSync } = require('node:fs')
+
+const { phone } = require('./phone')
+const session = require('./test-session')
+const { testAccount } = require('./test-wallet')
+
+const state = name => require(`../../src/state/${name}`)
+
+/** Stores something of every record kind, in both profiles. */
+async function writeStoreFixture(file, pins) {
+  const ledger = life.newLedger()
+  await session.unlockTestSession()
+  const wallet = await life.addTestWallet('Savings')
+  const { id, account } = wallet
+  const cold = { account: testAccount('p2pkh'), signer: 'krux', name: 'Cold' }
+  await state('wallets').addWatchOnlyWallet(cold)
+
+  const txid = ledger.pay(life.addressOf(account, 0), 100_000)
+  for (const index of [1, 2]) ledger.pay(life.addressOf(account, index), 40_000)
+  ledger.mine()
+  await state('wallet-sync').syncWallet(id)
+  await state('labels').setLabel(id, 'tx', txid, 'Salary ₿')
+  await state('labels').setFrozen(id, `${txid}:0`, true)
+  const sent = await life.signPayment(wallet, 30_000, 'Rent')
+  await state('broadcast').broadcastDraft(id, sent)
+  await life.signPayment(wallet, 20_000, 'Unsent')
+
+  const cost = { amount: '12.5', fiatCode: 'EUR', day: 20_000 }
+  await state('tax-notes').setRealCost(id, txid, cost)
+  const price = { day: 20_000, fiatCode: 'EUR', price: '55000' }
+  await state('prices').saveTypedPrice(price)
+  const btc = { USD: { first: 20_000, last: 20_000, values: '60000' } }
+  await state('prices').savePriceImport('prices.csv', { btc, perEur: {} })
+  await state('preferences').setPreferences({ theme: 'dark', fiatCode: 'EUR' })
+  await state('auto-lock').setAutoLock({ idleSeconds: 60 })
+  const server = { kind: 'esplora', url: 'http://127.0.0.1:3002' }
+  await state('server-settings').setCustomServer('regtest', server)
+
+  for (const role of ['decoy', 'wipe']) {
+    await (
+      await state('security').beginPinChange(role)
+    )(pins[role])
+  }
+  await session.reopenTestSession(pins.decoy)
+  await state('unlock').setUpPin(pins.decoy)
+  await life.addTestWallet('Pocket money')
+  await session.lockTestSession()
+
+  const stored = {
+    keychain: Object.fromEntries(
+      [...phone.keychain].map(([name, item]) => [name, item.password]),
+    ),
+    rows: Object.fromEntries(phone.rows),
+  }
+  writeFileSync(file, `${JSON.stringify(stored, null, 2)}\n`)
+}
+
+module.exports = { writeStoreFixture }
