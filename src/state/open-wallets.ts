@@ -4,7 +4,7 @@ import type { Account } from '@src/lib/bitcoin/account'
 import { forgetDerivedKeys } from '@src/lib/bitcoin/derive'
 import { Cancelled } from '@src/lib/errors'
 import { viewOf } from '@src/lib/wallet/build-view'
-import { FactStore } from '@src/lib/wallet/fact-store'
+import { FactStore, type Records } from '@src/lib/wallet/fact-store'
 import type { Facts } from '@src/lib/wallet/facts'
 import type { WalletView } from '@src/lib/wallet/view'
 import { walletsRecord } from '@src/lib/wallet/wallet'
@@ -14,7 +14,7 @@ import {
   walletSummaryRecord,
 } from '@src/lib/wallet/wallet-records'
 
-import { loadRecord, updateRecords } from './records'
+import { getRecord, loadRecord, updateRecords } from './records'
 import { onLock, watchSession } from './session'
 import { getWallet, onWalletDeleted, requireWallet } from './wallets'
 
@@ -80,30 +80,40 @@ export function handOverFacts(scans: typeof handedOver): void {
   handedOver = scans
 }
 
+/** Refuses once the session has locked, and writes nothing for a deleted wallet. */
+function recordsOf(id: string, isSessionOpen: () => boolean): Records {
+  return {
+    async load(kind, scope) {
+      if (!isSessionOpen()) throw new Cancelled()
+      return loadRecord(kind, scope)
+    },
+    async update(change) {
+      if (!isSessionOpen()) throw new Cancelled()
+      return updateRecords(edit => {
+        // Checked in the queue, where a deletion may have gone first.
+        const wallets = edit.get(walletsRecord)
+        if (!wallets.some(wallet => wallet.id === id)) throw new Cancelled()
+        change(edit)
+      })
+    },
+  }
+}
+
 async function open(id: string): Promise<OpenWallet> {
   const { account } = requireWallet(id)
   const scan = handedOver.find(scan => isSameAccount(scan.account, account))
   const isSessionOpen = watchSession()
   const isOpen = () => isSessionOpen() && getWallet(id) !== undefined
-  const store = new FactStore(
-    {
-      async load(kind, scope) {
-        if (!isSessionOpen()) throw new Cancelled()
-        return loadRecord(kind, scope)
-      },
-      async update(change) {
-        if (!isSessionOpen()) throw new Cancelled()
-        return updateRecords(edit => {
-          // Checked in the queue, where a deletion may have gone first.
-          const wallets = edit.get(walletsRecord)
-          if (!wallets.some(wallet => wallet.id === id)) throw new Cancelled()
-          change(edit)
-        })
-      },
-    },
-    id,
-  )
+  const records = recordsOf(id, isSessionOpen)
+  const store = new FactStore(records, id)
   const stored = await store.load()
+  if (!stored.tip && getRecord(walletSummaryRecord, id).updatedAt) {
+    // The cache is lost: until it is rebuilt, its history must not pass for whole.
+    await records.update(edit => {
+      const { balance } = edit.get(walletSummaryRecord, id)
+      edit.set(walletSummaryRecord, id, { balance, updatedAt: null })
+    })
+  }
   const isBlank = !stored.tip && stored.transactions.length === 0
   const facts = scan && isBlank ? scan.facts : stored
   const wallet = new OpenWallet(id, facts, store, isOpen)

@@ -36,10 +36,10 @@ const merge = (a: SyncRequest, b: SyncRequest): SyncRequest => ({
 export class SyncRunner {
   /** The addresses on screen. Each watcher has its own object. */
   readonly watched = new Set<AddressSlot>()
-  /** When the last sync ended. */
+  /** When the last attempt ended. */
   endedAt = 0
-  /** Set while the wallet is behind for a reason that may soon pass. */
-  shouldRetry = false
+  /** How it failed. A limit is left alone for a while; anything that may soon pass is tried again. */
+  setback: 'passing' | 'rate-limit' | null = null
   private readonly isSessionOpen = watchSession()
   private current: { request: SyncRequest; aborted: boolean } | null = null
   private next: SyncRequest | null = null
@@ -73,7 +73,10 @@ export class SyncRunner {
 
   reportFailure(error: unknown): void {
     if (error instanceof Cancelled) return
-    this.shouldRetry = !isChainError(error, 'history-too-large', 'rate-limited')
+    this.endedAt = Date.now()
+    if (isChainError(error, 'rate-limited')) this.setback = 'rate-limit'
+    else if (isChainError(error, 'history-too-large')) this.setback = null
+    else this.setback = 'passing'
     this.setStatus({
       state: 'error',
       message: describeError(error),
@@ -88,13 +91,13 @@ export class SyncRunner {
     this.next = null
     try {
       await this.sync(run.request, run)
-      this.shouldRetry = false
+      this.setback = null
+      this.endedAt = Date.now()
       this.setStatus({ state: 'done' })
     } catch (error) {
       if (!run.aborted) this.reportFailure(error)
     }
     this.current = null
-    this.endedAt = Date.now()
   }
 
   private async sync(request: SyncRequest, signal: { aborted: boolean }) {

@@ -18,7 +18,7 @@ import {
 } from './import'
 import { useWalletViews } from './open-wallets'
 import { setPreferences } from './preferences'
-import { getRecord } from './records'
+import { getRecord, updateRecords } from './records'
 import { useSyncStatuses } from './sync-status'
 import {
   rescanWallet,
@@ -114,6 +114,55 @@ test('a failed sync is tried again', async () => {
   await jest.advanceTimersByTimeAsync(30_000)
   await eventually(() => expect(statusOf(id)).toEqual({ state: 'done' }))
   expect(shownBalance(id)).toBe(900)
+})
+
+test('a server that limits our requests is left alone for a while', async () => {
+  jest.useFakeTimers({ advanceTimers: true })
+  mockClient.failure = 'rate-limited'
+  const id = await addWallet()
+  mockClient.failure = null
+  mockClient.calls.length = 0
+  await jest.advanceTimersByTimeAsync(200_000)
+  expect(mockClient.calls).toEqual([])
+  await jest.advanceTimersByTimeAsync(130_000)
+  await eventually(() => expect(statusOf(id)).toEqual({ state: 'done' }))
+})
+
+test('with its cache lost and no server, a wallet keeps its last balance and counts as never synced', async () => {
+  ledger.pay(receive(0).address, 5000)
+  const id = await addWallet()
+  await updateRecords(edit => edit.removeScope(`${id}/transactions`))
+  await reopenTestSession()
+  mockClient.failure = 'offline'
+  await syncWallet(id)
+  expect(getRecord(walletSummaryRecord, id)).toEqual({
+    balance: 5000,
+    updatedAt: null,
+  })
+})
+
+test('a first sync that is cut off by a lock goes on from what it had stored', async () => {
+  jest.useFakeTimers({ advanceTimers: true })
+  for (const index of [0, 1, 2]) ledger.pay(receive(index).address, 1000)
+  const history = mockClient.history.bind(mockClient)
+  mockClient.history = address =>
+    address.script === receive(2).script
+      ? new Promise(() => {})
+      : history(address)
+  startSync()
+  const { id } = await addWatchOnlyWallet({ account, signer: null })
+  await eventually(() => expect(shownBalance(id)).toBe(2000))
+  expect(statusOf(id).state).toBe('scanning')
+  await jest.advanceTimersByTimeAsync(3000)
+  await eventually(() =>
+    expect(getRecord(walletSummaryRecord, id).balance).toBe(2000),
+  )
+
+  await reopenTestSession()
+  mockClient = new MemoryClient(ledger, { pushes: false })
+  await syncWallet(id)
+  expect(shownBalance(id)).toBe(3000)
+  expect(fetches()).toHaveLength(2)
 })
 
 test('the 25th revealed address is paid while the app is closed', async () => {

@@ -66,10 +66,11 @@ async function poll(network: NetworkId, client: ChainClient) {
   const { refreshMs, sweep } = paceOf(network)
   let tip: Promise<ChainTip> | undefined
   for (const runner of runnersOn(network)) {
-    if (runner.isBusy) continue
+    const isDue =
+      runner.setback === 'passing' ||
+      Math.abs(Date.now() - runner.endedAt) >= refreshMs
+    if (runner.isBusy || (runner.setback && !isDue)) continue
     try {
-      const isDue =
-        runner.shouldRetry || Math.abs(Date.now() - runner.endedAt) >= refreshMs
       if (
         isDue ||
         (await hasNews(runner, client, await (tip ??= client.tip())))
@@ -77,7 +78,8 @@ async function poll(network: NetworkId, client: ChainClient) {
         void runner.request({ sweep })
       }
     } catch (error) {
-      runner.reportFailure(error)
+      // A client that was closed meanwhile says nothing about the new one.
+      if (chainClient(network) === client) runner.reportFailure(error)
     }
   }
 }

@@ -149,6 +149,8 @@ class SyncRun {
       if (isUsed) this.noteUsed(slot)
       const finding = await this.reader.read(address)
       if (!finding) return null
+      // Another sync may have the facts by now.
+      if (this.options.signal?.aborted) throw new Cancelled()
       if (this.held) this.held.set(address.script, finding)
       else this.apply(address.script, finding)
       await each(this.paidBy(finding), this.visit)
