@@ -170,14 +170,8 @@ export function currencyIn(text: string): FiatCode | null {
   return codes.size === 1 ? ([...codes][0] ?? null) : null
 }
 
-/** Whether a text names a trading pair, such as ETH/USD, that is not bitcoin's. */
-export function namesOtherAsset(text: string): boolean {
-  const base = /^([A-Z]{3,5}?)[-/_]?(USD[TC]?|EUR|GBP)(?![A-Z])/i.exec(
+/** The likeliest mix-ups, as in ETH/USD. The preview's warning catches the rest. */
+export const namesOtherAsset = (text: string): boolean =>
+  /(^|[^a-z])(eth|ltc|xrp|sol|bch|doge|bnb|ada|xmr)[-/_]?(usd|eur|gbp)/i.test(
     text,
-  )?.[1]
-  return (
-    base !== undefined &&
-    !/BTC|XBT|^(PRICE|CLOSE|LAST|RATE|VALUE|DAILY|KURS|PREIS)/i.test(base) &&
-    (base === base.toUpperCase() || /^(eth|ltc|xrp|sol|bch|doge)$/i.test(base))
   )
-}
