@@ -131,8 +131,10 @@ test(
 
     await page.getByRole('button', { name: /^Coins/ }).click()
     await page.getByRole('checkbox', { name: /0\.00020000/ }).click()
-    await expect(amountField(page)).toHaveValue('0.0001978')
     await shoot(page, 'send-coins')
+    await button(page, 'Done').click()
+    await expect(amountField(page)).toHaveValue('0.0001978')
+    await page.getByRole('button', { name: /^Coins/ }).click()
     await button(page, 'Choose automatically').click()
     await expect(amountField(page)).toHaveValue('0.00029644')
 
@@ -152,7 +154,7 @@ test('a stuck payment is sped up, then cancelled', async ({
 }) => {
   await openFundedWallet(page, practice, 100_000)
   await sendPayment(page, { sats: 40_000, rate: 2, note: 'Rent' })
-  await transactions(page).first().click()
+  await transactions(page).filter({ hasText: 'Rent' }).click()
   await button(page, 'Speed up').click()
   await setFeeRate(page, 8)
   await expect(shown(page, '8 sat/vB × 141 vB')).toBeVisible()

@@ -18,6 +18,7 @@ import {
   satsOf,
 } from '@src/lib/spend/send-form'
 import { readClipboard } from '@src/platform/clipboard'
+import { hasPrices } from '@src/state/prices'
 
 import { useAction } from './use-action'
 import { useFiatPrice } from './use-fiat-price'
@@ -109,6 +110,8 @@ export function useAmountEntry(network: NetworkId) {
   return {
     ...entry,
     fiatCode,
+    // Test coins have no worth to enter.
+    takesFiat: hasPrices(network),
     quote,
     price,
     priceText,

@@ -74,7 +74,9 @@ export function AmountStep({
         options={[
           { value: 'btc', label: UNIT_LABELS.btc },
           { value: 'sats', label: UNIT_LABELS.sats },
-          { value: 'fiat', label: amount.fiatCode },
+          ...(amount.takesFiat
+            ? [{ value: 'fiat', label: amount.fiatCode } as const]
+            : []),
         ]}
         value={amount.unit}
         onChange={amount.setUnit}
