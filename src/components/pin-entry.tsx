@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 
 import { useAction } from '@src/hooks/use-action'
+import { useSecretScreen } from '@src/hooks/use-secret-screen'
 
 import { PinPad } from './kit/pin-pad'
 import { Text } from './kit/text'
@@ -20,6 +21,8 @@ const formatWait = (seconds: number) =>
 
 /** A PIN pad with its busy, refused and locked-out states. */
 export function PinEntry({ waitSeconds, onPin, onBiometrics }: PinEntryProps) {
+  // A recording would show which keys light up.
+  useSecretScreen()
   const [pin, setPin] = useState('')
   const attempt = useAction(async (check: () => unknown) => {
     try {

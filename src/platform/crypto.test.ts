@@ -3,8 +3,8 @@ import { hex, utf8 } from '@scure/base'
 import { portableSuite } from '../lib/crypto/portable-suite'
 import { TEST_PHRASE } from '../../tools/testing/test-wallet'
 import { cryptoSuite as phoneSuite } from './crypto'
-import { cryptoSuite as webSuite } from './crypto.web'
 
+const webSuite = require('./crypto.web').cryptoSuite
 require('react-native-quick-crypto').hasRealScryptCost = true
 
 const SUITES = { portable: portableSuite, phone: phoneSuite, web: webSuite }

@@ -3,10 +3,12 @@ import { hkdf } from '@noble/hashes/hkdf.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { concatBytes } from '@noble/hashes/utils.js'
 
+import { breathe } from '../pacing'
 import { type CryptoSuite, KEY_BYTES } from './suite'
 
+// `getPublicKey` would first build a table, which costs more than many keys.
 export const sealingKeyOf = (secretKey: Uint8Array): Uint8Array =>
-  x25519.getPublicKey(secretKey)
+  x25519.scalarMult(secretKey, x25519.GuBytes)
 
 function boxKey(shared: Uint8Array, sender: Uint8Array): Uint8Array {
   const key = hkdf(sha256, shared, sender, undefined, KEY_BYTES)
@@ -21,7 +23,8 @@ export async function sealBox(
   plain: Uint8Array,
 ): Promise<Uint8Array> {
   const ephemeral = crypto.randomBytes(KEY_BYTES)
-  const sender = x25519.getPublicKey(ephemeral)
+  const sender = sealingKeyOf(ephemeral)
+  await breathe()
   const key = boxKey(x25519.getSharedSecret(ephemeral, sealingKey), sender)
   ephemeral.fill(0)
   const sealed = await crypto.seal(key, plain, sealingKey)

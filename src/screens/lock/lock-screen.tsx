@@ -12,13 +12,14 @@ export function LockScreen(entry: PinEntryProps) {
   const [isHelpOpen, setHelpOpen] = useState(false)
   return (
     <Page>
-      <View className="grow items-center justify-center gap-4 pt-4">
+      <View className="grow items-center justify-end gap-4 pt-4">
         <AppMark />
         <Text role="heading" variant="title" center>
           Enter your PIN
         </Text>
       </View>
       <PinEntry {...entry} />
+      <View className="grow" />
       <Button
         variant="link"
         label="Forgot it?"

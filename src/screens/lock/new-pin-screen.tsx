@@ -41,7 +41,7 @@ export function NewPinScreen({
 
   return (
     <Page onBack={first === null ? onBack : () => setFirst(null)}>
-      <View className="grow items-center justify-center gap-2">
+      <View className="grow items-center justify-end gap-2">
         <IconDisc icon="lock" tone="accent" size={56} />
         <Text role="heading" aria-live="polite" variant="title" center>
           {first === null ? `Choose a ${name}` : `Repeat the ${name}`}
@@ -51,6 +51,7 @@ export function NewPinScreen({
         </Text>
       </View>
       <PinEntry waitSeconds={waitSeconds} onPin={take} />
+      <View className="grow" />
     </Page>
   )
 }

@@ -48,7 +48,7 @@ interface SecurityScreenProps {
 export function SecurityScreen(props: SecurityScreenProps) {
   const { hasDecoyPin, hasWipePin, autoLock } = props
   const { run, error } = useAction((act: () => Promise<void>) => act())
-  const hasEmergencyPin = hasDecoyPin || hasWipePin
+  const obstacle = biometricsObstacle(props)
   const emergency = (role: EmergencyRole) => ({
     role,
     onChoose: () => run(() => props.onChoosePin(role)),
@@ -76,20 +76,22 @@ export function SecurityScreen(props: SecurityScreenProps) {
           label="Change PIN"
           onPress={() => run(() => props.onChoosePin('main'))}
         />
-        <SwitchRow
-          icon="fingerprint"
-          label="Biometrics"
-          detail={biometricsDetail(
-            props.isBiometricsAvailable,
-            hasEmergencyPin,
-          )}
-          disabled={
-            !props.hasBiometrics &&
-            (hasEmergencyPin || !props.isBiometricsAvailable)
-          }
-          value={props.hasBiometrics}
-          onChange={isOn => run(() => props.onBiometrics(isOn))}
-        />
+        {obstacle && !props.hasBiometrics ? (
+          <Row
+            icon="fingerprint"
+            label="Biometrics"
+            detail={obstacle}
+            value="Off"
+          />
+        ) : (
+          <SwitchRow
+            icon="fingerprint"
+            label="Biometrics"
+            detail="Unlock and approve with any fingerprint or face that this phone knows"
+            value={props.hasBiometrics}
+            onChange={isOn => run(() => props.onBiometrics(isOn))}
+          />
+        )}
         <ChoiceRow
           icon="clock"
           label="Lock when idle"
@@ -124,11 +126,11 @@ export function SecurityScreen(props: SecurityScreenProps) {
   )
 }
 
-function biometricsDetail(isAvailable: boolean, hasEmergencyPin: boolean) {
-  if (hasEmergencyPin) {
-    return 'Off while an emergency PIN is set, since a finger or a face can be forced'
+function biometricsObstacle(props: SecurityScreenProps): string | null {
+  if (props.hasDecoyPin || props.hasWipePin) {
+    return 'Not while an emergency PIN is set, since a finger or a face can be forced'
   }
-  return isAvailable
-    ? 'Unlock and approve with your fingerprint or face'
+  return props.isBiometricsAvailable
+    ? null
     : 'No fingerprint or face is available on this device'
 }
