@@ -62,7 +62,7 @@ test('a Coldcard Q pairs by animated code, with a choice of accounts', async ({
   await expect(page.getByText('73c5da0a')).toBeVisible()
   await expect(address(page)).toHaveText(FIRST_ADDRESS)
   await shoot(page, 'pair-compare')
-  await page.getByRole('radio', { name: 'Wrapped SegWit' }).click()
+  await choose(page, 'Account', 'Wrapped SegWit')
   await expect(address(page)).toHaveText('2Mww8dCYPUpKHofjgcXcBCEGmniw9CoaiD2')
   await button(page, 'They match').click()
   await expect(page).toHaveURL(/import\/progress/)

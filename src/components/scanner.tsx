@@ -106,7 +106,7 @@ function Status({
   progress: ScanProgress | null
 }) {
   return (
-    <>
+    <View className="gap-2 rounded-lg bg-black/90 px-4 py-3">
       {progress && (
         <ProgressBar onDark label="Scan progress" value={progress.fraction} />
       )}
@@ -115,7 +115,7 @@ function Status({
           ? `${progress.received} of ${progress.total} parts. Keep the code in view.`
           : hint}
       </Text>
-    </>
+    </View>
   )
 }
 

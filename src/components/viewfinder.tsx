@@ -19,13 +19,13 @@ export function Viewfinder({ children }: { children: ReactNode }) {
           {CORNERS.map(corner => (
             <View
               key={corner}
-              className={`absolute -m-1 h-10 w-10 border-white ${corner}`}
+              className={`absolute h-10 w-10 border-white ${corner}`}
             />
           ))}
         </View>
-        <View className="-z-10 flex-1 bg-black/60" />
+        <View className="flex-1 bg-black/60" />
       </View>
-      <View className="-z-10 min-h-[88px] grow basis-0 gap-2 bg-black/60 px-8 pt-5">
+      <View className="min-h-[88px] grow basis-0 bg-black/60 px-8 pt-4">
         {children}
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { type Href, useRouter } from 'expo-router'
 
+import { ResumeImportNotice } from '@src/components/resume-import-notice'
 import { useAction } from '@src/hooks/use-action'
 import { useGoBack } from '@src/hooks/use-go-back'
 import { usePreferences } from '@src/hooks/use-preferences'
@@ -23,6 +24,7 @@ export default function ImportRoute() {
     <ImportHub
       network={usePreferences().network}
       error={switchNetwork.error}
+      notice={<ResumeImportNotice />}
       onNetwork={switchNetwork.run}
       onChoose={way => router.push(ROUTES[way])}
       onBack={useGoBack('/')}

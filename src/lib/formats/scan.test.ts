@@ -34,6 +34,12 @@ describe('a compact SeedQR', () => {
     )
   })
 
+  test('leads the way when it was mangled into text, or shown elsewhere', () => {
+    const code = codeOf(new Uint8Array(16).fill(0xf1))
+    expect(() => scanOnce({ ...code, bytes: null })).toThrow('turn on Compact')
+    expect(() => scanOnce(code, false)).toThrow('Import › SeedQR')
+  })
+
   test('is not read where no phrase is wanted, nor out of a link', () => {
     expect(() => scanOnce(codeOf('abcdefghijklmnop'), false)).toThrow(
       'This is not',

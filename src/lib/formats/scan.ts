@@ -1,4 +1,5 @@
 import { networksOfAddress } from '../bitcoin/address'
+import { AppError } from '../errors'
 import { createJoiner, encodingOfFrame } from '../qr/joiner'
 import type { JoinStep } from '../qr/message'
 import { isCompactSeedQr, phraseOfCompactSeedQr } from '../qr/seed-qr'
@@ -33,6 +34,21 @@ const isSeed = ({ text, bytes }: ScannedCode & { bytes: Uint8Array }) =>
       networksOfAddress(text).length > 0)
   )
 
+function readStill({ text, bytes }: ScannedCode, options: ScanOptions) {
+  try {
+    return classify(bytes ?? text, options)
+  } catch (error) {
+    const isBinary = /[\0\ufffd]/.test(text) || (bytes && !isPlainText(bytes))
+    if (!isBinary || (bytes ?? text).length > 32) throw error
+    throw new AppError(
+      'compact-seed-qr',
+      options.takesPhrase && !bytes
+        ? 'If this is a SeedQR, turn on Compact SeedQR to read it.'
+        : 'This code cannot be used here. If it is a SeedQR, scan it under Import › SeedQR.',
+    )
+  }
+}
+
 /** Takes each code that the camera sees, still or animated, until one thing is whole. */
 export function createScan() {
   const joiner = createJoiner()
@@ -43,7 +59,7 @@ export function createScan() {
       return complete({ kind: 'phrase', phrase: phraseOfCompactSeedQr(bytes) })
     }
     if (!encodingOfFrame(text))
-      return complete(classify(bytes ?? text, options))
+      return complete(readStill({ text, bytes }, options))
     const step = joiner.add(text)
     return step.status === 'complete'
       ? complete(classifyMessage(step.message, options))

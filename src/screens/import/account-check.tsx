@@ -3,11 +3,11 @@ import { View } from 'react-native'
 
 import { AddressText } from '@src/components/kit/address-text'
 import { Button } from '@src/components/kit/button'
+import { ChoiceRow } from '@src/components/kit/choice-row'
 import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
 import { DetailRow } from '@src/components/kit/detail-row'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
-import { RadioGroup } from '@src/components/kit/radio-group'
 import { Text } from '@src/components/kit/text'
 import { type Account, ADDRESS_TYPES, RECEIVE } from '@src/lib/bitcoin/account'
 import { deriveAddress } from '@src/lib/bitcoin/derive'
@@ -76,7 +76,7 @@ export function AccountCheck({
       }
     >
       {accounts.length > 1 && (
-        <RadioGroup
+        <ChoiceRow
           label="Account"
           options={accounts.map((option, value) => ({
             value,
@@ -101,13 +101,11 @@ export function AccountCheck({
           <MenuHint menu={signer?.addressMenu} />
         </DetailRow>
         {accounts.length === 1 && (
-          <>
-            <DetailRow label="Address type">
-              {ADDRESS_TYPES[account.addressType].label}
-            </DetailRow>
-            {origin && <DetailRow label="Path">{origin.path}</DetailRow>}
-          </>
+          <DetailRow label="Address type">
+            {ADDRESS_TYPES[account.addressType].label}
+          </DetailRow>
         )}
+        {origin && <DetailRow label="Path">{origin.path}</DetailRow>}
         <DetailRow label="Network">{NETWORKS[account.network].label}</DetailRow>
       </View>
       {!origin && (

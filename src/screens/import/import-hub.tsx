@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { ChoiceRow } from '@src/components/kit/choice-row'
@@ -39,6 +40,8 @@ export type ImportWay = (typeof WAYS)[number]['way']
 interface ImportHubProps {
   network: NetworkId
   error: string | null
+  /** Drawn above the choices. */
+  notice: ReactNode
   onNetwork: (network: NetworkId) => void
   onChoose: (way: ImportWay) => void
   onBack: () => void
@@ -47,12 +50,14 @@ interface ImportHubProps {
 export function ImportHub({
   network,
   error,
+  notice,
   onNetwork,
   onChoose,
   onBack,
 }: ImportHubProps) {
   return (
     <Page title="Import a wallet" intro="What do you have?" onBack={onBack}>
+      {notice}
       <View>
         {WAYS.map(({ way, icon, ...row }) => (
           <Row
