@@ -21,7 +21,7 @@ import { withIsoCard } from '@src/platform/nfc'
 
 import { acceptReply, exportDraft } from './drafts'
 import { duringTap, reportTapProgress } from './nfc'
-import { onLock } from './session'
+import { onLock, watchSession } from './session'
 
 const HOLD = 'Hold the card to your phone until it is done.'
 
@@ -125,6 +125,7 @@ export async function signWithCard(
   origin: KeyOrigin,
   cvc: string,
 ): Promise<void> {
+  const isOpen = watchSession()
   const psbt = await exportDraft(walletId, draftId, { transport: 'file' })
   const job = jobs.get(draftId) ?? {
     origin,
@@ -142,7 +143,7 @@ export async function signWithCard(
     )
   } catch (error) {
     const done = job.signatures.length
-    if (done === 0) throw error
+    if (done === 0 || !isOpen()) throw error
     jobs.set(draftId, job)
     if (!isLost(error)) throw error
     throw new AppError(

@@ -17,7 +17,7 @@ import { draftFileName, exportOptionsFor } from '@src/lib/signers/hand-over'
 import {
   SIGNERS,
   type Transport,
-  transportsOf,
+  usableTransports,
 } from '@src/lib/signers/signer-table'
 import { BroadcastScreen } from '@src/screens/sign/broadcast-screen'
 import { CardSignScreen } from '@src/screens/sign/card-sign-screen'
@@ -106,9 +106,7 @@ function SignHub({
   const { id, name, account } = useRouteWallet()
   const draftId = props.draft.id
   const signer = SIGNERS[props.signerId]
-  const transports = transportsOf(signer.signing).filter(
-    way => hasNfc || way !== 'nfc',
-  )
+  const transports = usableTransports(signer.signing, hasNfc)
   const [chosen, setChosen] = useState<Transport>()
   const transport = transports.find(way => way === chosen) ?? transports[0]!
   const [qrChoice, setQrChoice] = useState<QrChoice>({})

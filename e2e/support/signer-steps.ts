@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs'
+
+import { expect } from '@playwright/test'
+
+import { finishScan } from './import-steps'
+import { importKey } from './pairing-steps'
+import { beginSetup } from './setup-steps'
+import { watchQr } from './zbar'
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+export const unsignedCode = page =>
+  page.getByRole('img', { name: 'Unsigned transaction' })
+
+export const readyToSend = page =>
+  page.getByRole('heading', { name: 'Ready to send' })
+
+/** From a fresh page or Home to Wallet Detail, by descriptor. */
+export async function importStandIn(page, signer) {
+  await beginSetup(page, 'Import or pair a signer')
+  await importKey(page, signer.descriptor)
+  await finishScan(page)
+}
+
+/** On Sign Hub. */
+export async function copyPsbt(page): Promise<Buffer> {
+  await button(page, 'Copy PSBT').click()
+  await expect(button(page, 'Copied')).toBeVisible()
+  return Buffer.from(
+    await page.evaluate(() => navigator.clipboard.readText()),
+    'base64',
+  )
+}
+
+export async function pasteReply(page, reply: Uint8Array) {
+  const text = Buffer.from(reply).toString('base64')
+  await page.evaluate(value => navigator.clipboard.writeText(value), text)
+  await button(page, 'Paste reply').click()
+}
+
+export async function saveFile(page, name = 'Save file') {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, name).click(),
+  ])
+  return {
+    name: download.suggestedFilename(),
+    content: readFileSync(await download.path()),
+  }
+}
+
+/** The stand-in reads Sign Hub's code off the screen, through zbar. */
+export function scanHub(page, signer) {
+  const reader = signer.camera()
+  return watchQr(unsignedCode(page), frame => reader.add(frame))
+}
+
+/** From "Ready to send" to the done screen. */
+export async function broadcast(page) {
+  await button(page, 'Broadcast').click()
+  await expect(page.getByRole('heading', { name: 'Sent' })).toBeVisible()
+}
+
+/** From Sign Hub to the done screen, by way of the clipboard. */
+export async function signAndBroadcast(page, signer) {
+  await pasteReply(page, signer.sign(await copyPsbt(page), 'full'))
+  await broadcast(page)
+}
