@@ -59,3 +59,13 @@ test('a silent server times out after ten seconds', async () => {
   await jest.advanceTimersByTimeAsync(10_000)
   expect(await failure).toBe('timeout')
 })
+
+test('asks for no caching, cookies or redirects', async () => {
+  const spy = jest.spyOn(globalThis, 'fetch')
+  await client.addressMarker(ours)
+  const [[request, init]] = spy.mock.calls
+  spy.mockRestore()
+  expect(init).toMatchObject({ cache: 'no-store', credentials: 'omit' })
+  expect(request.redirect).toBe('manual')
+  expect(request.headers.get('Cache-Control')).toBe('no-store')
+})

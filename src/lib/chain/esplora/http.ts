@@ -2,6 +2,7 @@ import axios from 'axios'
 
 import { chainError, connectionFailure, TIMEOUT_MS } from '../failures'
 import { serverHost } from '../server'
+import { NO_CACHE_HEADERS } from './cache-headers'
 
 export interface HttpReply {
   status: number
@@ -10,6 +11,17 @@ export interface HttpReply {
 
 // The size of a page of 75 transactions with hundreds of outputs each.
 const MAX_REPLY_BYTES = 32_000_000
+
+// An HTTP cache would keep addresses on disk in the clear, past a wipe, and a
+// cookie would link one profile to the other. On phones axios drops these options.
+const tracelessFetch = (request: URL | Request | string, init?: RequestInit) =>
+  // eslint-disable-next-line no-restricted-globals -- this is the door
+  fetch(request, {
+    ...init,
+    cache: 'no-store',
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+  })
 
 /** One GET, or a POST of plain text, which needs no preflight. Rejects with a `ChainError`. */
 export async function httpRequest(
@@ -21,13 +33,15 @@ export async function httpRequest(
       url,
       method: body === undefined ? 'GET' : 'POST',
       data: body,
-      headers: body === undefined ? {} : { 'Content-Type': 'text/plain' },
+      headers: {
+        ...NO_CACHE_HEADERS,
+        'Content-Type': body === undefined ? false : 'text/plain',
+      },
       signal,
       // XMLHttpRequest follows every redirect, which would hand an address to another host.
       adapter: 'fetch',
       maxRedirects: 0,
-      withCredentials: false,
-      fetchOptions: { referrerPolicy: 'no-referrer' },
+      env: { fetch: tracelessFetch },
       timeout: TIMEOUT_MS,
       maxContentLength: MAX_REPLY_BYTES,
       responseType: 'text',
