@@ -232,3 +232,30 @@ test('an amount in money is fixed in sats at Review', async ({
   await openReview(page)
   await expect(shown(page, /^50\.00 USD \(/)).toBeVisible()
 })
+
+test('a stuck receipt gets a child, and a dropped payment is sent again', async ({
+  page,
+  practice,
+}) => {
+  const { ledger } = practice
+  await openFundedWallet(page, practice)
+  const parent = await fund(page, practice, 100_000, { mine: false })
+  await transactions(page).click()
+  await button(page, 'Speed up').click()
+  await setFeeRate(page, 10)
+  const together = 10 * (ledger.transaction(parent).vsize + 110)
+  await expect(shown(page, 'Custom, 10 sat/vB')).toBeVisible()
+  await shoot(page, 'send-child')
+  await signAndSend(page)
+  expect(pendingFees(practice)).toEqual([200, together - 200])
+  await button(page, 'Done').click()
+
+  await sendPayment(page, { sats: 40_000, note: 'Rent' })
+  ledger.evict(ledger.mempool.at(-1))
+  await transactions(page).filter({ hasText: 'Rent' }).click()
+  await button(page, 'Send again').click()
+  await expect(button(page, 'Rebroadcast unchanged')).toBeEnabled()
+  await shoot(page, 'send-again')
+  await signAndSend(page)
+  expect(paid(practice)).toBe(40_000)
+})

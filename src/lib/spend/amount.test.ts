@@ -4,6 +4,7 @@ import { AppError } from '../errors'
 import { formatSats } from '../money/format'
 import { AmbiguousAmount, amountText, parseAmount } from './amount'
 import { estimateVsize, feeAt, offeredRate, parseFeeRate } from './fees'
+import { isPaste } from './send-form'
 
 const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ar-EG']
 
@@ -144,4 +145,18 @@ describe('fee rates', () => {
   test('a server’s estimate is kept within the limits', () => {
     expect([0.2, 2.3, 2.34, 5000].map(offeredRate)).toEqual([1, 2.3, 2.4, 1000])
   })
+})
+
+test.each([
+  ['', '1', false],
+  ['11', '111', false],
+  ['1.5', '15', false],
+  ['105', '1.05', false],
+  ['0.0004', '7', false],
+  ['', '10', true],
+  ['1', '111', true],
+  ['15', '1005', true],
+  ['0.0004', '25', true],
+])('going from %j to %j is a paste: %s', (before, after, expected) => {
+  expect(isPaste(before, after)).toBe(expected)
 })
