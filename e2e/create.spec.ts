@@ -82,6 +82,22 @@ test('the phrase is copied only after a warning', async ({ page, context }) => {
   await expect.poll(clipboard).toBe(phrase)
 })
 
+test('a sheet closes on Escape and on its backdrop, and gives the focus back', async ({
+  page,
+}) => {
+  await beginSetup(page, 'Create a wallet')
+  const row = page.getByRole('button', { name: 'Address type' })
+  const sheet = page.getByRole('dialog')
+  await row.press('Enter')
+  await expect(sheet.getByRole('radio').last()).toBeInViewport()
+  await page.keyboard.press('Escape')
+  await expect(row).toBeFocused()
+  await row.click()
+  await expect(sheet.getByRole('radio').last()).toBeInViewport()
+  await page.mouse.click(100, 100)
+  await expect(sheet).toBeHidden()
+})
+
 test('a browser refuses to hold mainnet keys, and says why', async ({
   page,
 }) => {

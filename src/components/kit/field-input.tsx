@@ -15,6 +15,7 @@ export function FieldInput(props: TextInputProps) {
 function SheetInput({ value, onChangeText, ...props }: TextInputProps) {
   const [typed, setTyped] = useState<string>()
   useEffect(() => {
+    if (typed === undefined) return
     const frame = requestAnimationFrame(() => setTyped(undefined))
     return () => cancelAnimationFrame(frame)
   }, [typed])

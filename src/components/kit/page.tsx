@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -71,6 +71,8 @@ export function Page({
             className="flex-1"
             contentContainerClassName={`grow ${spacing}`}
             keyboardShouldPersistTaps="handled"
+            // A browser scrolls by keyboard only what can take the focus.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
           >
             {body}
           </ScrollView>

@@ -59,6 +59,7 @@ export function PinPad({
         autoComplete="off"
         importantForAutofill="no"
         readOnly={disabled}
+        textInputStyle={{ color: 'transparent' }}
         rootStyle={{ justifyContent: 'center', gap: 8 }}
         renderCell={({ index, symbol }) => (
           <View

@@ -5,7 +5,7 @@ import {
   useLayoutEffect,
   type ReactNode,
 } from 'react'
-import { BackHandler, View } from 'react-native'
+import { BackHandler, Keyboard, View } from 'react-native'
 import { create } from 'zustand'
 
 import { useIsTopSheet, type SheetLayerProps } from './sheet-stack'
@@ -30,6 +30,8 @@ export function SheetLayer({ onRequestClose, children }: SheetLayerProps) {
   const id = useId()
   const isTop = useIsTopSheet(id)
 
+  // A keyboard left open by the page would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
   useLayoutEffect(() => {
     changeLayers(layers =>
       layers.set(

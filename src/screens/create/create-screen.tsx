@@ -91,7 +91,7 @@ export function CreateScreen({
           onChange={count => form.setFieldValue('wordCount', count)}
         />
         <Text variant="small" tone="muted">
-          Both are safe. Twelve words are quicker to write down.
+          Both are safe. Twelve are quicker to write.
         </Text>
       </View>
       <View>

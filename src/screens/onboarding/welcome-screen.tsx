@@ -9,6 +9,9 @@ import { Text } from '@src/components/kit/text'
 
 import { KeyIllustration } from './key-illustration'
 
+// Below this height the picture would push a button out of sight.
+const SHORT_SCREEN = 640
+
 interface WelcomeScreenProps {
   /** Given when the profile has wallets already. */
   onBack?: () => void
@@ -33,12 +36,14 @@ export function WelcomeScreen({
     <Page
       onBack={onBack}
       title={
-        <View className="flex-row items-center gap-2">
-          <AppMark size={28} />
-          <Text weight="bold" className="shrink">
-            Bitcoin Hardware Wallet
-          </Text>
-        </View>
+        !onBack && (
+          <View className="flex-row items-center gap-2">
+            <AppMark size={28} />
+            <Text weight="bold" className="shrink">
+              Bitcoin Hardware Wallet
+            </Text>
+          </View>
+        )
       }
       right={
         <IconButton
@@ -49,7 +54,9 @@ export function WelcomeScreen({
       }
     >
       <View className="grow items-center justify-center gap-2">
-        <KeyIllustration size={Math.min(220, height / 4.5)} />
+        {height >= SHORT_SCREEN && (
+          <KeyIllustration size={Math.min(220, height / 4.5)} />
+        )}
         <Text role="heading" variant="title" center className="mt-4">
           {onBack ? 'Add a wallet' : 'Your keys, your bitcoin'}
         </Text>
@@ -62,7 +69,7 @@ export function WelcomeScreen({
         <Notice
           action={{ label: 'Open the sample wallet', onPress: onOpenSample }}
         >
-          Practice coins have no value.
+          Just looking? Start with a few years of history.
         </Notice>
       )}
       <View className="gap-2">

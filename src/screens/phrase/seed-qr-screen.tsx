@@ -53,7 +53,7 @@ export function SeedQrScreen({ secret, onDone }: SeedQrScreenProps) {
           <Text variant="small" tone="muted" center>
             {isCompact
               ? 'Smaller, so quicker to copy by hand. It has no checksum, and not every signer reads it.'
-              : 'Every signer and wallet that knows SeedQR reads this form.'}
+              : 'The form that most signers and wallets read.'}
           </Text>
           <Notice tone="warning">
             This code is your recovery phrase. Show it only to a signer of your

@@ -72,7 +72,7 @@ export function VerifyScreen({
           </Text>
           <View className="flex-row flex-wrap gap-2">
             {options.map(word => (
-              <View key={word} className="min-w-[30%] grow">
+              <View key={word} className="grow">
                 <WordPill
                   word={word}
                   selected={quiz.chosen[position] === word}

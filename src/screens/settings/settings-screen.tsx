@@ -1,12 +1,12 @@
 import { View } from 'react-native'
 
 import { NETWORK_OPTIONS } from '@src/components/account-options'
+import { CurrencyRow } from '@src/components/currency-row'
 import { ChoiceRow } from '@src/components/kit/choice-row'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
 import { Row } from '@src/components/kit/row'
 import { SectionTitle } from '@src/components/kit/section-title'
-import { FIAT_CODES, FIAT_NAMES } from '@src/lib/prices/currencies'
 import type { ChosenPreferences } from '@src/lib/storage/preferences'
 
 const THEMES = [
@@ -19,12 +19,6 @@ const UNITS = [
   { value: 'btc', label: 'BTC', detail: 'Whole bitcoin, with eight decimals' },
   { value: 'sats', label: 'Sats', detail: '100 million make one bitcoin' },
 ] as const
-
-const CURRENCIES = FIAT_CODES.map(value => ({
-  value,
-  label: value,
-  detail: FIAT_NAMES[value],
-}))
 
 type SettingsPage =
   'security' | 'backup' | 'privacy' | 'server' | 'prices' | 'about'
@@ -58,10 +52,8 @@ export function SettingsScreen({
           value={preferences.theme}
           onChange={theme => onChange({ theme })}
         />
-        <ChoiceRow
+        <CurrencyRow
           icon="dollar-sign"
-          label="Currency"
-          options={CURRENCIES}
           value={preferences.fiatCode}
           onChange={fiatCode => onChange({ fiatCode })}
         />

@@ -5,6 +5,7 @@ import { Badge } from '@src/components/kit/badge'
 import { Page } from '@src/components/kit/page'
 import { Row } from '@src/components/kit/row'
 import { SectionTitle } from '@src/components/kit/section-title'
+import { Text } from '@src/components/kit/text'
 import { WalletMark } from '@src/components/kit/wallet-mark'
 import { ADDRESS_TYPES } from '@src/lib/bitcoin/account'
 import { NETWORKS } from '@src/lib/bitcoin/network'
@@ -52,7 +53,12 @@ export function WalletSettingsScreen({
           left={<WalletMark fingerprint={origin?.fingerprint} />}
           label={wallet.name}
           detail={`${ADDRESS_TYPES[addressType].label} · ${NETWORKS[network].label}`}
-          value="Rename"
+          right={
+            <Text variant="small" weight="medium" tone="accent">
+              Rename
+            </Text>
+          }
+          chevron={false}
           onPress={() => setSheet('rename')}
         />
         <Row
