@@ -13,7 +13,7 @@ export default function SetPinRoute() {
   return (
     <NewPinScreen
       name="PIN"
-      explanation="Six digits that unlock this app and approve each payment. Nobody can reset them for you."
+      explanation="It unlocks this app and approves each payment. Nobody can reset it for you."
       waitSeconds={waitSeconds}
       onChosen={async pin => {
         await setUpPin(pin)

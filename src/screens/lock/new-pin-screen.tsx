@@ -1,11 +1,14 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { IconDisc } from '@src/components/kit/icon-disc'
 import { Page } from '@src/components/kit/page'
 import { Text } from '@src/components/kit/text'
 import { PinEntry } from '@src/components/pin-entry'
 import { AppError } from '@src/lib/errors'
+
+/** On a shorter screen, the icon would push the keypad out of sight. */
+const ROOMY_HEIGHT = 740
 
 interface NewPinScreenProps {
   /** As in "wipe PIN". */
@@ -25,6 +28,7 @@ export function NewPinScreen({
   onBack,
 }: NewPinScreenProps) {
   const [first, setFirst] = useState<string | null>(null)
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT
 
   async function take(pin: string) {
     if (first === null) return setFirst(pin)
@@ -42,11 +46,11 @@ export function NewPinScreen({
   return (
     <Page onBack={first === null ? onBack : () => setFirst(null)}>
       <View className="grow items-center justify-end gap-2">
-        <IconDisc icon="lock" tone="accent" size={56} />
+        {isRoomy && <IconDisc icon="lock" tone="accent" size={56} />}
         <Text role="heading" aria-live="polite" variant="title" center>
           {first === null ? `Choose a ${name}` : `Repeat the ${name}`}
         </Text>
-        <Text tone="muted" center>
+        <Text variant={isRoomy ? 'body' : 'small'} tone="muted" center>
           {explanation}
         </Text>
       </View>
