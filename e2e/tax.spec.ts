@@ -1,80 +1,27 @@
-import { readFileSync } from 'node:fs'
-
-import Papa from 'papaparse'
-
-import { deriveAddress } from '../src/lib/bitcoin/derive'
-import { STRANGER_SCRIPT } from '../tools/practice/ledger'
-import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { testAccount } from '../tools/testing/test-wallet'
 import { expect, test } from './support/fixtures'
-import { importPhrase } from './support/import-steps'
+import { finishScan } from './support/import-steps'
 import { unlock } from './support/lock-steps'
+import { importKey } from './support/pairing-steps'
 import { beginSetup, choose } from './support/setup-steps'
 import { shoot } from './support/shoot'
+import {
+  address,
+  button,
+  fillSheet,
+  importWallet,
+  openExport,
+  pickPriceFile,
+  preview,
+  receiveAndPay,
+  saveCsv,
+} from './support/tax-steps'
 import {
   goHome,
   openTab,
   openWallet,
   transactions,
 } from './support/wallet-steps'
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
-const preview = page => page.getByRole('region', { name: 'Preview' })
-
-const address = (branch, index, type = 'p2wpkh') =>
-  deriveAddress(testAccount(type), { branch, index }).address
-
-/** Receives 1,000,000 sats, then pays 400,000 with a fee of 1,000. */
-function receiveAndPay({ ledger }, receivedAt, paidAt) {
-  const received = ledger.pay(address(0, 0), 1_000_000)
-  ledger.mine({ time: new Date(receivedAt) })
-  const paid = ledger.spend(
-    [`${received}:0`],
-    [
-      { script: STRANGER_SCRIPT, sats: 400_000 },
-      { address: address(1, 0), sats: 599_000 },
-    ],
-  )
-  ledger.mine({ time: new Date(paidAt) })
-  return { received, paid }
-}
-
-async function importWallet(page) {
-  await beginSetup(page, 'Import or pair a signer')
-  await importPhrase(page, TEST_PHRASE)
-  await goHome(page)
-}
-
-async function openExport(page) {
-  await openTab(page, 'Export')
-  await choose(page, 'Period', 'All time')
-}
-
-async function saveCsv(page) {
-  const started = page.waitForEvent('download')
-  await button(page, 'Save CSV').click()
-  const text = readFileSync(await (await started).path(), 'utf8')
-  return {
-    text,
-    rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
-  }
-}
-
-async function pickPriceFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, 'Import a price file').click()
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) })
-}
-
-async function fillSheet(page, title, fields) {
-  const sheet = page.getByRole('dialog', { name: title })
-  for (const [label, text] of Object.entries(fields))
-    await sheet.getByLabel(label).fill(text)
-  await shoot(page, `tax-sheet-${title.replace(/ /g, '-')}`)
-  await button(sheet, 'Save').click()
-  await expect(sheet).toBeHidden()
-}
 
 // BTC-USD and USD-EUR of the two days: the real ones, or the made-up ones of a build without prices.
 const PRICES = {
@@ -268,6 +215,33 @@ test(
       '',
       '',
     ])
+  },
+)
+
+test(
+  "a watched wallet of someone else's leaves the export",
+  { tag: '@tax' },
+  async ({ page, practice }) => {
+    await page.setViewportSize({ width: 320, height: 640 })
+    receiveAndPay(practice, '2023-06-01T12:00Z', '2025-12-31T12:00Z')
+    await beginSetup(page, 'Import or pair a signer')
+    await importKey(page, `wpkh(${testAccount().xpub}/<0;1>/*)`)
+    await finishScan(page)
+    await goHome(page)
+    await openExport(page)
+    await expect(preview(page)).toContainText('2 rows')
+    await page
+      .getByRole('button', { name: /^Watched wallets/ })
+      .scrollIntoViewIfNeeded()
+    await shoot(page, 'tax-narrow')
+
+    await page.getByRole('button', { name: /^Watched wallets/ }).click()
+    await page.getByRole('switch').click()
+    await expect(page.getByRole('switch')).not.toBeChecked()
+    await shoot(page, 'tax-watched')
+    await button(page, 'Close').click()
+    await expect(preview(page)).toContainText('No confirmed transactions')
+    await expect(button(page, 'Save CSV')).toBeDisabled()
   },
 )
 

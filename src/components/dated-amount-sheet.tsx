@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useAction } from '@src/hooks/use-action'
-import { localiseNumber, numberMarks } from '@src/lib/money/format'
+import { numberMarks } from '@src/lib/money/format'
 import {
   checkAmount,
   checkDay,
@@ -9,6 +9,7 @@ import {
   type DatedAmountRules,
 } from '@src/lib/prices/dated-amount'
 import { formatDay, type Day } from '@src/lib/prices/day'
+import { formatTypedFiat } from '@src/lib/prices/quote'
 import type { Decimal } from '@src/lib/prices/ratio'
 
 import { Button } from './kit/button'
@@ -85,7 +86,7 @@ function Form(props: FormProps) {
         error={wasTried ? amount.error : undefined}
         hint={
           amount.value &&
-          `Read as ${localiseNumber(amount.value, locale)} ${fiatCode}`
+          `Read as ${formatTypedFiat(amount.value, fiatCode, locale)}`
         }
       />
       <Notice tone="warning">{entry && doubtOf?.(entry)}</Notice>

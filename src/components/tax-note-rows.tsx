@@ -5,8 +5,8 @@ import { useAction } from '@src/hooks/use-action'
 import { usePreferences } from '@src/hooks/use-preferences'
 import { useRecord } from '@src/hooks/use-record'
 import { useTaxKinds } from '@src/hooks/use-tax-kinds'
-import { localiseNumber } from '@src/lib/money/format'
 import { dayOf, formatDay } from '@src/lib/prices/day'
+import { formatTypedFiat } from '@src/lib/prices/quote'
 import { taxNotesRecord } from '@src/lib/tax/notes'
 import type { WalletTx } from '@src/lib/wallet/view'
 import { setOwnAccount, setRealCost } from '@src/state/tax-notes'
@@ -69,7 +69,7 @@ function RealCostRow({ walletId, tx }: TaxNoteProps) {
         label="Cost"
         detail={
           cost
-            ? `${localiseNumber(cost.amount, locale)} ${cost.fiatCode} on ${formatDay(cost.day)}`
+            ? `${formatTypedFiat(cost.amount, cost.fiatCode, locale)} on ${formatDay(cost.day)}`
             : 'Its value on the day it arrived. Enter the real cost if you bought it earlier.'
         }
         onPress={() => setOpen(true)}

@@ -45,6 +45,13 @@ export const formatCents = (cents: Cents): string => formatUnits(cents, 2)
 export const formatFiat = (cents: Cents, fiatCode: FiatCode, locale: string) =>
   `${localiseNumber(formatCents(cents), locale)} ${fiatCode}`
 
+/** The same for a sum that the user typed. */
+export const formatTypedFiat = (
+  amount: Decimal,
+  fiatCode: FiatCode,
+  locale: string,
+) => formatFiat(rounded(ratioOf(amount), 2), fiatCode, locale)
+
 /** What an amount of the currency buys, to the nearest sat. */
 export const satsFor = (amount: Decimal, { perBtc }: Pick<Quote, 'perBtc'>) =>
   rounded(over(ratioOf(amount), perBtc), 8).toJSNumber()

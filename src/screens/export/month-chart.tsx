@@ -79,11 +79,16 @@ export function MonthChart({ months }: { months: MonthTotal[] }) {
               className="pt-1"
             >
               {nameOf(month, months.length > 8 ? 'MMMMM' : 'MMM')}
-              {at === 0 || month.month === 0 ? nameOf(month, '\n’yy') : ''}
+              {at === 0 || month.month === 0 ? `\n${nameOf(month, '’yy')}` : ''}
             </Text>
           </View>
         ))}
       </ScrollView>
+      {months.length > 12 && (
+        <Text variant="caption" tone="muted">
+          {`${months.length} months. Swipe the chart for the later ones.`}
+        </Text>
+      )}
     </View>
   )
 }

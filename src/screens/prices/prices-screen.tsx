@@ -16,11 +16,11 @@ import {
 } from '@src/components/typed-price-sheet'
 import { useAction } from '@src/hooks/use-action'
 import type { PriceImportFlow } from '@src/hooks/use-price-import'
-import { localiseNumber } from '@src/lib/money/format'
 import type { PriceRange } from '@src/lib/prices/bundle'
 import type { FiatCode } from '@src/lib/prices/currencies'
 import { formatDay, today } from '@src/lib/prices/day'
 import type { PriceImport, TypedPrice } from '@src/lib/prices/own-prices'
+import { formatTypedFiat } from '@src/lib/prices/quote'
 
 import { describeDays, describeTable } from './describe-table'
 import { ImportPreviewSheet } from './import-preview-sheet'
@@ -107,7 +107,7 @@ export function PricesScreen(props: PricesScreenProps) {
             <Row
               key={`${price.day} ${price.fiatCode}`}
               label={formatDay(price.day)}
-              value={`${localiseNumber(price.price, locale)} ${price.fiatCode}`}
+              value={formatTypedFiat(price.price, price.fiatCode, locale)}
               onPress={() => setSlot(price)}
             />
           ))}

@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs'
+
+import { expect } from '@playwright/test'
+import Papa from 'papaparse'
+
+import { deriveAddress } from '../../src/lib/bitcoin/derive'
+import { STRANGER_SCRIPT } from '../../tools/practice/ledger'
+import { TEST_PHRASE, testAccount } from '../../tools/testing/test-wallet'
+import { importPhrase } from './import-steps'
+import { beginSetup, choose } from './setup-steps'
+import { shoot } from './shoot'
+import { goHome, openTab } from './wallet-steps'
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true })
+export const preview = page => page.getByRole('region', { name: 'Preview' })
+
+export const address = (branch, index, type = 'p2wpkh') =>
+  deriveAddress(testAccount(type), { branch, index }).address
+
+/** Receives 1,000,000 sats, then pays 400,000 with a fee of 1,000. */
+export function receiveAndPay({ ledger }, receivedAt, paidAt) {
+  const received = ledger.pay(address(0, 0), 1_000_000)
+  ledger.mine({ time: new Date(receivedAt) })
+  const paid = ledger.spend(
+    [`${received}:0`],
+    [
+      { script: STRANGER_SCRIPT, sats: 400_000 },
+      { address: address(1, 0), sats: 599_000 },
+    ],
+  )
+  ledger.mine({ time: new Date(paidAt) })
+  return { received, paid }
+}
+
+export async function importWallet(page) {
+  await beginSetup(page, 'Import or pair a signer')
+  await importPhrase(page, TEST_PHRASE)
+  await goHome(page)
+}
+
+export async function openExport(page) {
+  await openTab(page, 'Export')
+  await choose(page, 'Period', 'All time')
+}
+
+export async function saveCsv(page) {
+  const started = page.waitForEvent('download')
+  await button(page, 'Save CSV').click()
+  const text = readFileSync(await (await started).path(), 'utf8')
+  return {
+    text,
+    rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
+  }
+}
+
+export async function pickPriceFile(page, name, text) {
+  const chooser = page.waitForEvent('filechooser')
+  await button(page, 'Import a price file').click()
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) })
+}
+
+export async function fillSheet(page, title, fields) {
+  const sheet = page.getByRole('dialog', { name: title })
+  for (const [label, text] of Object.entries(fields))
+    await sheet.getByLabel(label).fill(text)
+  await shoot(page, `tax-sheet-${title.replace(/ /g, '-')}`)
+  await button(sheet, 'Save').click()
+  await expect(sheet).toBeHidden()
+}
