@@ -28,7 +28,7 @@ const hardened = (index: number) => index + HARDENED_OFFSET
 const MULTISIG_PURPOSES = [45, 48, 87].map(hardened)
 const TAPROOT_PURPOSE = hardened(86)
 
-export const isHardened = (index: number) => index >= HARDENED_OFFSET
+const isHardened = (index: number) => index >= HARDENED_OFFSET
 
 export const formatStep = (index: number) =>
   isHardened(index) ? `${index - HARDENED_OFFSET}h` : `${index}`
