@@ -1,6 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import Feather from '@expo/vector-icons/Feather'
 import { useFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
@@ -13,6 +10,10 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context'
+
+import Inter_400Regular from '@src/assets/fonts/Inter_400Regular.ttf'
+import Inter_500Medium from '@src/assets/fonts/Inter_500Medium.ttf'
+import Inter_700Bold from '@src/assets/fonts/Inter_700Bold.ttf'
 
 import { PALETTES } from './colors'
 import { KitContext, useColorVariables, type KitSettings } from './kit-context'

@@ -41,12 +41,13 @@ describe.each(['light', 'dark'])('in the %s theme', theme => {
   })
 })
 
-test('on a phone, only the top sheet is within a screen reader’s reach', () => {
+test('on a phone, only the top sheet is within a screen reader’s reach', async () => {
   render(inKit(<Sheets />))
   fireEvent.press(screen.getByRole('button', { name: 'Open' }))
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull()
 
   fireEvent.changeText(screen.getByLabelText('Note'), 'Rent')
+  await act(() => new Promise(requestAnimationFrame))
   expect(screen.getByDisplayValue('Rent')).toBeTruthy()
   fireEvent.press(screen.getByRole('button', { name: /Fee/ }))
   expect(screen.getAllByRole('radio')).toHaveLength(3)

@@ -5,3 +5,8 @@ declare module '*.svg' {
   const Drawing: FunctionComponent<SvgProps>
   export default Drawing
 }
+
+declare module '*.ttf' {
+  const asset: number
+  export default asset
+}
