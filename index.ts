@@ -1,2 +1,3 @@
 import './src/platform/polyfills'
+import './src/platform/connectivity'
 import 'expo-router/entry'
