@@ -40,7 +40,6 @@ test('a phrase is typed with suggestions, and its passphrase changes the fingerp
 
   await page.getByRole('switch', { name: /^I use a passphrase/ }).click()
   await page.getByLabel('Passphrase', { exact: true }).fill('TREZOR')
-  // From the first of BIP39's own vectors.
   await expect(page.getByText('b4e3f5ed')).toBeVisible()
   await shoot(page, 'phrase-passphrase')
 

@@ -162,7 +162,7 @@ export function PhraseImportScreen({
       )}
       <SwitchRow
         label="I use a passphrase"
-        detail="An extra secret, if you added one. Not your PIN."
+        detail="An extra secret, not your PIN."
         last
         value={hasPassphrase}
         onChange={value => form.setFieldValue('hasPassphrase', value)}
