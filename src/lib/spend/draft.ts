@@ -51,7 +51,7 @@ export const draftsRecord: RecordKind<Draft[]> = {
 export const isOpen = (draft: Draft): draft is OpenDraft =>
   draft.state !== 'broadcast'
 
-export const isLive = ({ status }: WalletTx): boolean =>
+const isLive = ({ status }: WalletTx): boolean =>
   status.state === 'pending' || status.state === 'confirmed'
 
 export type DraftStanding =
