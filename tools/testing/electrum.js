@@ -18,10 +18,10 @@ function describeWithElectrum(name, body) {
 
 /**
  * Restores an account key (a SLIP-132 public or private one) into a throwaway
- * Electrum wallet, and hands `use` a function that runs a command there, always
+ * Electrum wallet, and hands `act` a function that runs a command there, always
  * offline, and returns what it printed.
  */
-async function withElectrumWallet(key, use, network = 'regtest') {
+async function withElectrumWallet(key, act, network = 'regtest') {
   const folder = mkdtempSync(join(tmpdir(), 'electrum-'))
   const flags = network === 'mainnet' ? [] : [`--${network.replace(/3$/, '')}`]
   const run = async (...command) => {
@@ -30,7 +30,7 @@ async function withElectrumWallet(key, use, network = 'regtest') {
   }
   try {
     await run('restore', key)
-    return await use(run)
+    return await act(run)
   } finally {
     rmSync(folder, { recursive: true, force: true })
   }
