@@ -35,6 +35,10 @@ const TASKS = {
     run('jest')
     TASKS.e2e([])
   },
+  screens(args) {
+    buildWeb()
+    run('tsx', ['bench/screens/main.ts', ...args])
+  },
   bundles: exportPhoneBundles,
   start(args) {
     prepareSource()
