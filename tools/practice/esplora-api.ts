@@ -128,7 +128,7 @@ export const esploraApi =
   (backend: Backend): Site =>
   ({ method, path, body }, response) => {
     const { habits, traffic } = backend
-    const answered = traffic.count(path.replace(/\/(\d+|\w{26,})/g, '/:id'))
+    const answered = traffic.count(path.replace(/\/(\w{26,}|\d+)/g, '/:id'))
     const fate = backend.admit()
     if (fate === 'ignore') return
     if (fate === 'hang-up') return void response.destroy()

@@ -4,6 +4,7 @@ import { PRACTICE_CLIENTS } from '../../../tools/practice/clients'
 import { Ledger } from '../../../tools/practice/ledger'
 import { MemoryClient } from '../../../tools/practice/memory-client'
 import { startPractice } from '../../../tools/practice/server'
+import { eventually } from '../../../tools/testing/chain-scenes'
 
 // Every history derives the same few addresses, which would be most of the time.
 jest.mock('../bitcoin/derive', () => {
@@ -69,10 +70,10 @@ test.each(['esplora', 'electrum'] as const)(
     fc.assert(
       fc.asyncProperty(histories(40), async moves => {
         const practice = await startPractice()
-        let client = PRACTICE_CLIENTS[kind](practice)
+        const client = PRACTICE_CLIENTS[kind](practice)
         const model = new WalletModel(practice.ledger, client, {
-          // Its answer comes behind the notifications that were sent before it.
-          catchUp: () => client.pushes && client.feeEstimates(),
+          // An answer comes behind earlier notifications, and behind the news of a hang-up.
+          catchUp: () => eventually(() => client.feeEstimates()),
           hangUp: practice.dropConnections,
         })
         try {
