@@ -60,9 +60,3 @@ export async function broadcast(page) {
   await button(page, 'Broadcast').click()
   await expect(page.getByRole('heading', { name: 'Sent' })).toBeVisible()
 }
-
-/** From Sign Hub to the done screen, by way of the clipboard. */
-export async function signAndBroadcast(page, signer) {
-  await pasteReply(page, signer.sign(await copyPsbt(page), 'full'))
-  await broadcast(page)
-}

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { build } from 'esbuild'
 
 const PAGE = join(__dirname, 'page')
-const FONTS = join(__dirname, '../../node_modules/@expo-google-fonts/inter')
+const FONTS = join(__dirname, '../../src/assets/fonts')
 
 let script: Promise<Uint8Array> | undefined
 
@@ -16,6 +16,7 @@ const bundle = () =>
     define: { global: 'globalThis', process: '{"env":{}}' },
     bundle: true,
     write: false,
+    logLevel: 'error',
   }).then(({ outputFiles }) => outputFiles[0]!.contents))
 
 const file =
@@ -27,11 +28,8 @@ const ROUTES = new Map<string, [type: string, () => Promise<Uint8Array>]>([
   ['', ['text/html; charset=utf-8', file(PAGE, 'index.html')]],
   ['style.css', ['text/css', file(PAGE, 'style.css')]],
   ['main.js', ['text/javascript; charset=utf-8', bundle]],
-  ['regular.ttf', ['font/ttf', file(FONTS, '400Regular/Inter_400Regular.ttf')]],
-  [
-    'semibold.ttf',
-    ['font/ttf', file(FONTS, '600SemiBold/Inter_600SemiBold.ttf')],
-  ],
+  ['regular.ttf', ['font/ttf', file(FONTS, 'Inter_400Regular.ttf')]],
+  ['bold.ttf', ['font/ttf', file(FONTS, 'Inter_700Bold.ttf')]],
 ])
 
 /** Serves the stand-in signer's page, for paths under /signer. */

@@ -20,6 +20,6 @@ export function draftFileName(
   draftId: string,
   extension: 'psbt' | 'txn',
 ): string {
-  const stem = fileNamePart(walletName).replace(/-/g, '').slice(0, 12)
+  const stem = fileNamePart(walletName).split('-')[0]!.slice(0, 12)
   return `${stem}-${draftId.slice(0, 6)}.${extension}`
 }

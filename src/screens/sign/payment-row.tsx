@@ -5,13 +5,14 @@ import { AddressText } from '@src/components/kit/address-text'
 import { Amount } from '@src/components/kit/amount'
 import { Icon } from '@src/components/kit/icon'
 import { Sheet } from '@src/components/kit/sheet'
+import { Text } from '@src/components/kit/text'
 import { SpendSummary } from '@src/components/spend-summary'
 import { addressOfScript } from '@src/lib/bitcoin/address'
 import { amountOf, paymentsOf } from '@src/lib/spend/spend'
 
 import type { DraftProps } from './draft-page'
 
-/** The amount and address to compare with the signer's screen. It opens the rest. */
+/** The amount, fee and address to compare with the signer's screen. It opens the rest. */
 export function PaymentRow({
   draft,
   network,
@@ -25,12 +26,17 @@ export function PaymentRow({
     <>
       <Pressable
         role="button"
-        accessibilityHint="Shows the fee, the change and the coins"
+        accessibilityHint="Shows the change and the coins"
         onPress={() => setOpen(true)}
         className="flex-row items-center gap-2 rounded-lg border border-hairline p-3 active:bg-raised"
       >
         <View className="flex-1">
-          <Amount weight="bold" sats={amountOf(spend)} />
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Amount weight="bold" sats={amountOf(spend)} />
+            <Text variant="caption" tone="muted">
+              Fee <Amount variant="caption" tone="muted" sats={spend.feeSats} />
+            </Text>
+          </View>
           {address && (
             <AddressText variant="small" selectable={false} address={address} />
           )}

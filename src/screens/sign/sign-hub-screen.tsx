@@ -130,11 +130,13 @@ export function SignHubScreen(props: SignHubScreenProps) {
         </QrPanel>
       ) : (
         <>
-          {transport === 'nfc' ? (
-            <TagPanel psbt={psbt.bytes} onWriteTag={props.onWriteTag} />
-          ) : (
-            <FilePanel psbt={psbt.bytes} name={props.fileName} />
-          )}
+          <View className="-mx-4 -my-4">
+            {transport === 'nfc' ? (
+              <TagPanel psbt={psbt.bytes} onWriteTag={props.onWriteTag} />
+            ) : (
+              <FilePanel psbt={psbt.bytes} name={props.fileName} />
+            )}
+          </View>
           {guide}
         </>
       )}

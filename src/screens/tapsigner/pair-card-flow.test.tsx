@@ -1,17 +1,17 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { KitProvider } from '@src/components/kit/kit-provider'
 import { saveFile } from '@src/platform/files'
 import { changeCardCvc, inspectCard, pairCard } from '@src/state/tapsigner'
 
 import { SimulatedCard } from '../../../tools/signer/simulated-card'
 import { field } from '../../../tools/testing/nfc-field'
+import {
+  button,
+  press,
+  renderScreen,
+  shown,
+  type,
+} from '../../../tools/testing/screen'
 import { PairCardFlow } from './pair-card-flow'
 
 jest.mock('@src/lib/signers/tapsigner/card-crypto', () => ({
@@ -21,44 +21,19 @@ jest.mock('@src/lib/signers/tapsigner/card-crypto', () => ({
 }))
 jest.mock('@src/platform/files', () => ({ saveFile: jest.fn() }))
 jest.mock('@src/components/server-notice', () => ({ ServerNotice: () => null }))
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}))
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-)
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
-
-const PATIENCE = { timeout: 20_000 }
-const button = name => screen.findByRole('button', { name }, PATIENCE)
-async function press(name) {
-  const found = await button(name)
-  await act(async () => fireEvent.press(found))
-}
-const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text)
-const shown = text => screen.findByText(text, {}, PATIENCE)
 
 test('a blank card is checked, set up, backed up and given a new PIN', async () => {
   const card = (field.target = new SimulatedCard())
   const onAdd = jest.fn()
-  render(
-    <KitProvider theme="light" unit="btc" locale="en-US">
-      <PairCardFlow
-        hasNfc
-        onCheck={inspectCard}
-        onPair={(facts, cvc) => pairCard(facts, cvc, 'mainnet')}
-        onChangeCvc={changeCardCvc}
-        onAdd={onAdd}
-        onLeave={() => {}}
-      />
-    </KitProvider>,
+  renderScreen(
+    <PairCardFlow
+      hasNfc
+      onCheck={inspectCard}
+      onPair={(facts, cvc) => pairCard(facts, cvc, 'mainnet')}
+      onChangeCvc={changeCardCvc}
+      onAdd={onAdd}
+      onLeave={() => {}}
+    />,
   )
   await press('Check card')
   await press('Set up card')

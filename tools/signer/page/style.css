@@ -20,8 +20,8 @@
 }
 @font-face {
   font-family: Inter;
-  font-weight: 600;
-  src: url(/signer/semibold.ttf);
+  font-weight: 700;
+  src: url(/signer/bold.ttf);
 }
 body {
   max-width: 880px;
@@ -120,7 +120,7 @@ button {
   border: 0;
   background: var(--raised);
   font-size: 15px;
-  font-weight: 600;
+  font-weight: 700;
   cursor: pointer;
 }
 button:active {
