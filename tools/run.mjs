@@ -31,13 +31,22 @@ const TASKS = {
     prepareSource()
     run('npm', ['run', '-s', 'format:check'])
     run('npm', ['run', '-s', 'lint'])
-    run('tsc')
+    TASKS.types()
     run('jest')
     TASKS.e2e([])
   },
   screens(args) {
     buildWeb()
     run('tsx', ['bench/screens/main.ts', ...args])
+  },
+  screenshots() {
+    process.env.README_PICTURE = '1'
+    TASKS.e2e([])
+  },
+  types() {
+    // This writes the types of the routes, so that tsc checks every link.
+    run('expo', ['customize', 'tsconfig.json'], { EXPO_OFFLINE: '1' })
+    run('tsc')
   },
   bundles: exportPhoneBundles,
   start(args) {

@@ -5,6 +5,7 @@ import { attempt, run } from './shell.mjs'
 const PROGRAMS = {
   chromium: 'chromium',
   electrum: 'electrum',
+  python3: 'python3',
   zbarimg: 'zbar-tools',
 }
 
