@@ -1,8 +1,10 @@
 const { phone } = require('../tools/testing/phone')
 
 module.exports = {
-  authenticateAsync: async () =>
-    phone.finger === 'cancel'
+  authenticateAsync: async () => {
+    phone.prompts += 1
+    return phone.finger === 'cancel'
       ? { success: false, error: 'user_cancel' }
-      : { success: true },
+      : { success: true }
+  },
 }

@@ -1,3 +1,5 @@
+const { Platform } = require('react-native')
+
 const { phone } = require('../tools/testing/phone')
 
 const enums = jest.requireActual(
@@ -8,11 +10,17 @@ const step = (action, key) =>
   phone.beforeStep({ store: 'keychain', action, key })
 const failure = code => Object.assign(new Error(code), { code })
 
+function prompt() {
+  phone.prompts += 1
+  if (phone.finger === 'cancel') throw failure('E_AUTH_CANCELED')
+}
+
 module.exports = {
   ...enums,
   // As on iOS: the old item is deleted, and only then is the new one added.
   async setGenericPassword(username, password, { service, ...options }) {
     if (!username || !password) throw failure('E_INVALID_PARAMETERS')
+    if (options.accessControl && Platform.OS === 'android') prompt()
     if (phone.keychain.has(service)) await step('remove', service)
     phone.keychain.delete(service)
     await step('set', service)
@@ -23,10 +31,10 @@ module.exports = {
     await step('get', service)
     const item = phone.keychain.get(service)
     if (!item) return false
-    if (item.accessControl && phone.finger !== 'match') {
-      throw failure(
-        phone.finger === 'cancel' ? 'E_AUTH_CANCELED' : 'E_AUTH_INVALIDATED',
-      )
+    if (item.accessControl) {
+      if (phone.finger !== 'invalidated') prompt()
+      else if (Platform.OS === 'ios') return false
+      else throw failure('E_AUTH_INVALIDATED')
     }
     return { service, username: item.username, password: item.password }
   },
@@ -38,8 +46,9 @@ module.exports = {
   // With `skipUIAuth`, iOS leaves out the items that would need a prompt.
   async getAllGenericPasswordServices({ skipUIAuth } = {}) {
     await step('keys')
+    const skips = skipUIAuth && Platform.OS === 'ios'
     return [...phone.keychain]
-      .filter(([, item]) => !(skipUIAuth && item.accessControl))
+      .filter(([, item]) => !(skips && item.accessControl))
       .map(([service]) => service)
   },
   getSupportedBiometryType: async () => 'Fingerprint',

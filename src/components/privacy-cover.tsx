@@ -1,5 +1,7 @@
 import { StyleSheet, useColorScheme, View } from 'react-native'
 
+import { useSecretScreen } from '@src/hooks/use-secret-screen'
+import { needsBlockForAppSwitcher } from '@src/platform/screen'
 import { usePresence } from '@src/state/auto-lock'
 
 import { AppMark } from './kit/app-mark'
@@ -7,6 +9,8 @@ import { PALETTES } from './kit/colors'
 
 /** What the app switcher shows in place of a balance or a phrase. */
 export function PrivacyCover() {
+  // Android takes its picture before this cover is drawn.
+  useSecretScreen(needsBlockForAppSwitcher)
   const isCovered = usePresence(state => state.isCovered)
   const { page } = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light']
   return isCovered ? (

@@ -1,4 +1,5 @@
 import { authenticateAsync } from 'expo-local-authentication'
+import { Platform } from 'react-native'
 import {
   ACCESS_CONTROL,
   ERROR_CODE,
@@ -18,11 +19,12 @@ import { withSystemUi } from './system-ui'
 const SERVICE = 'biometric-copy'
 const TURN_ON = 'Turn on biometrics'
 
-// The keychain shows the prompt itself, and releases the item only after it.
-const guarded = (title: string) => ({
+// The keychain shows the prompt itself, and releases the item only after it. On
+// Android, that takes our patch to the library.
+const guarded = (title: string, cancel: string) => ({
   service: SERVICE,
   accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
-  authenticationPrompt: { title, cancel: 'Use PIN' },
+  authenticationPrompt: { title, cancel },
 })
 
 const codeOf = (error: unknown) => (error as { code?: string }).code
@@ -39,20 +41,23 @@ const failure = (isCancelled: boolean) =>
 export const canUseBiometrics = async (): Promise<boolean> =>
   (await getSupportedBiometryType()) !== null
 
+async function checkBiometrics(): Promise<void> {
+  const check = await authenticateAsync({
+    promptMessage: TURN_ON,
+    cancelLabel: 'Cancel',
+    disableDeviceFallback: true,
+  })
+  if (!check.success) throw failure(check.error.endsWith('_cancel'))
+}
+
 export const biometrics: BiometricStore = {
   write: value =>
     withSystemUi(async () => {
-      // iOS stores the item without a prompt, so first see that biometrics work.
-      const check = await authenticateAsync({
-        promptMessage: TURN_ON,
-        cancelLabel: 'Cancel',
-        disableDeviceFallback: true,
-        biometricsSecurityLevel: 'strong',
-      })
-      if (!check.success) throw failure(check.error.endsWith('_cancel'))
+      // Android prompts in order to store the item; iOS does not.
+      if (Platform.OS === 'ios') await checkBiometrics()
       await setGenericPassword(KEYCHAIN_ACCOUNT, value, {
         ...THIS_DEVICE_ONLY,
-        ...guarded(TURN_ON),
+        ...guarded(TURN_ON, 'Cancel'),
         storage: STORAGE_TYPE.AES_GCM,
       }).catch(error => {
         throw failure(codeOf(error) === ERROR_CODE.AUTH_CANCELED)
@@ -60,7 +65,9 @@ export const biometrics: BiometricStore = {
     }),
   async read(reason) {
     try {
-      const item = await withSystemUi(() => getGenericPassword(guarded(reason)))
+      const item = await withSystemUi(() =>
+        getGenericPassword(guarded(reason, 'Use PIN')),
+      )
       return item ? item.password : null
     } catch (error) {
       if (codeOf(error) === ERROR_CODE.AUTH_INVALIDATED) return null

@@ -46,6 +46,10 @@ export async function readClipboard(): Promise<string> {
       'The clipboard could not be read. Allow pasting, or type the text.',
     )
   })
-  if (!text.trim()) throw new AppError('clipboard', 'The clipboard is empty.')
+  if (!text.trim())
+    throw new AppError(
+      'clipboard',
+      'The clipboard is empty, or pasting is not allowed.',
+    )
   return text
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { Share } from 'react-native'
+import { Platform, Share } from 'react-native'
 
 import { AppError, Cancelled } from '@src/lib/errors'
 import {
@@ -10,7 +10,7 @@ import {
   refuseLargeFile,
 } from '@src/lib/files'
 
-import { withSystemUi } from './system-ui'
+import { launchSystemUi, withSystemUi } from './system-ui'
 
 const EXPORTS = 'exports'
 
@@ -20,7 +20,8 @@ const TEMPORARY_FOLDERS = [EXPORTS, 'DocumentPicker', 'Camera', 'Print']
 /** Rejects with `Cancelled` if the user picks nothing. */
 export async function pickFile(maxBytes: number): Promise<PickedFile> {
   const { assets } = await withSystemUi(() =>
-    getDocumentAsync({ copyToCacheDirectory: true }),
+    // iOS hands over a copy already, which a second one would leave behind.
+    getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' }),
   )
   const asset = assets?.[0]
   if (!asset) throw new Cancelled()
@@ -82,7 +83,7 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
 }
 
 export async function shareText(message: string): Promise<void> {
-  await withSystemUi(() => Share.share({ message }))
+  await launchSystemUi(() => Share.share({ message }))
 }
 
 export async function clearTemporaryFiles(): Promise<void> {

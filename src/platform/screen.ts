@@ -5,6 +5,10 @@ import {
 } from 'expo-screen-capture'
 import { Platform } from 'react-native'
 
+/** From Android 13 on, the activity itself keeps its picture from the app switcher. */
+export const needsBlockForAppSwitcher: boolean =
+  Platform.OS === 'android' && Platform.Version < 33
+
 /** Blocks screenshots and recordings until the returned function is called. */
 export function blockScreenshots(holder: string): () => void {
   const blocked = preventScreenCaptureAsync(holder)
@@ -18,7 +22,10 @@ let usualBrightness = 0
 
 async function raise(): Promise<void> {
   if (holders++ > 0) return
-  usualBrightness = await Brightness.getBrightnessAsync()
+  // Android restores it by itself, and may refuse to tell an adaptive brightness.
+  if (Platform.OS === 'ios') {
+    usualBrightness = await Brightness.getBrightnessAsync()
+  }
   await Brightness.setBrightnessAsync(1)
 }
 

@@ -17,3 +17,18 @@ export async function withSystemUi<Result>(
 }
 
 export const isSystemUiOpen = (): boolean => openCount > 0
+
+const HANDOVER_MS = 1_500
+
+/**
+ * As `withSystemUi`, for a step that Android reports as done before its screen
+ * has come up, and so before the app has left the foreground.
+ */
+export const launchSystemUi = <Result>(
+  step: () => Promise<Result>,
+): Promise<Result> =>
+  withSystemUi(async () => {
+    const result = await step()
+    void withSystemUi(() => new Promise(done => setTimeout(done, HANDOVER_MS)))
+    return result
+  })

@@ -1,4 +1,9 @@
-import { addTestWallet, TEST_SECRET } from '../../tools/testing/wallet-life'
+import {
+  addressOf,
+  addTestWallet,
+  newLedger,
+  TEST_SECRET,
+} from '../../tools/testing/wallet-life'
 import { restart, snapshot } from '../../tools/testing/crash'
 import { phone } from '../../tools/testing/phone'
 import {
@@ -8,17 +13,24 @@ import {
   TEST_PIN,
   unlockTestSession,
 } from '../../tools/testing/test-session'
+import { testAccount } from '../../tools/testing/test-wallet'
 import { Cancelled } from '../lib/errors'
+import { walletSummaryRecord } from '../lib/wallet/wallet-records'
 import { removeDeviceBackupFolder } from '../platform/backup-folder'
 import { clearTemporaryFiles } from '../platform/files'
 import { getLabels, setLabel } from './labels'
+import { useWalletViews } from './open-wallets'
 import { getPreferences, setPreferences } from './preferences'
+import { getRecord } from './records'
 import { withSecret } from './secrets'
 import { beginPinChange, clearEmergencyPin } from './security'
 import { useSecurity } from './security-status'
 import { getServerSettings, setOfflineSwitch } from './server-settings'
 import { lock, useSession } from './session'
+import { useSyncStatuses } from './sync-status'
 import { isPinSetUpDue, setUpPin, unlockWithPin } from './unlock'
+import { startSync, syncWallet } from './wallet-sync'
+import { getWalletView } from './wallet-views'
 import {
   addWatchOnlyWallet,
   deleteWallet,
@@ -134,4 +146,30 @@ test('the wipe PIN erases both profiles and the files, the device secret first',
   expect([removed[0], removed.at(-1)]).toEqual(['device-secret', 'wipe'])
   expect(removeDeviceBackupFolder).toHaveBeenCalled()
   expect(clearTemporaryFiles).toHaveBeenCalled()
+})
+
+test('a payment to the main wallet leaves no trace in an open decoy', async () => {
+  const ledger = newLedger()
+  startSync()
+  await syncWallet(wallet.id)
+  await setUpDecoy()
+  startSync()
+  const account = testAccount('p2pkh')
+  const pocket = await addWatchOnlyWallet({ account, signer: null })
+  await syncWallet(pocket.id)
+
+  ledger.pay(addressOf(wallet.account, 0), 5000)
+  ledger.mine()
+  await syncWallet(pocket.id)
+  for (const store of [useWalletViews, useSyncStatuses]) {
+    expect(Object.keys(store.getState())).toEqual([pocket.id])
+  }
+  expect((await getWalletView(pocket.id)).balance.total).toBe(0)
+  expect(getRecord(walletSummaryRecord, wallet.id).updatedAt).toBeNull()
+
+  await reopenTestSession()
+  startSync()
+  await syncWallet(wallet.id)
+  expect((await getWalletView(wallet.id)).balance.total).toBe(5000)
+  await lockTestSession()
 })

@@ -111,6 +111,17 @@ test("the barcode reader's telemetry is marked for removal", () => {
     'JobInfoSchedulerService',
     'AlarmManagerSchedulerBroadcastReceiver',
   ])
+  expect(namesOf(application['meta-data'], true)).toEqual(['DEPENDENCIES'])
+})
+
+test("Android keeps the app's picture from the app switcher", () => {
+  const activity = read(
+    'android/app/src/main/java/org/bitcoinhardwarewallet/app/MainActivity.kt',
+  )
+  expect(activity).toContain('import android.os.Build\n')
+  expect(activity).toMatch(
+    /super\.onCreate\(null\)\s+if \(.*33\) setRecentsScreenshotEnabled\(false\)/,
+  )
 })
 
 test('Android has room for a long history, and reaches a home server', () => {

@@ -6,6 +6,8 @@ const {
   withAndroidManifest,
   withDangerousMod,
   withGradleProperties,
+  withMainActivity,
+  withPlugins,
 } = require('expo/config-plugins')
 
 const { ensureToolsAvailable, getMainApplicationOrThrow } =
@@ -21,6 +23,8 @@ const TELEMETRY = {
   receiver: [
     `${TRANSPORT}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`,
   ],
+  // This one has Play services download a scanner that the app never opens.
+  'meta-data': ['com.google.mlkit.vision.DEPENDENCIES'],
 }
 
 // From Android 12 on, allowBackup=false no longer stops a transfer between devices.
@@ -89,5 +93,29 @@ const withRoomyStorage = config =>
     return mod
   })
 
+const ON_CREATE = 'super.onCreate(null)'
+const NO_RECENTS_PICTURE =
+  'if (Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)'
+
+/** Android takes the app switcher's picture before JavaScript can draw a cover. */
+const withoutRecentsPicture = config =>
+  withMainActivity(config, mod => {
+    const { contents } = mod.modResults
+    if (contents.includes(NO_RECENTS_PICTURE)) return mod
+    if (!contents.includes(ON_CREATE)) {
+      throw new Error(`MainActivity no longer calls ${ON_CREATE}`)
+    }
+    mod.modResults.contents = contents.replace(
+      ON_CREATE,
+      `${ON_CREATE}\n    ${NO_RECENTS_PICTURE}`,
+    )
+    return mod
+  })
+
 module.exports = config =>
-  withManifestEntries(withExtractionRules(withRoomyStorage(config)))
+  withPlugins(config, [
+    withManifestEntries,
+    withExtractionRules,
+    withRoomyStorage,
+    withoutRecentsPicture,
+  ])

@@ -9,6 +9,8 @@ const blank = () => ({
   beforeStep: () => {},
   /** What the next prompt meets: 'match', 'cancel' or 'invalidated'. */
   finger: 'match',
+  /** How many biometric prompts were shown. */
+  prompts: 0,
 })
 
 const phone = (globalThis.testPhone ??= blank())

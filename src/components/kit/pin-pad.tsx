@@ -1,7 +1,9 @@
-import { Pressable, View } from 'react-native'
+import { useEffect, useRef } from 'react'
+import { Pressable, type TextInput, View } from 'react-native'
 import { CodeField } from 'react-native-confirmation-code-field'
 
 import { Icon, type IconName } from './icon'
+import { useTopSheet } from './sheet-stack'
 import { Text } from './text'
 
 const PIN_LENGTH = 6
@@ -28,6 +30,13 @@ export function PinPad({
   disabled,
   onBiometrics,
 }: PinPadProps) {
+  // A sheet that is still sliding away holds on to the focus.
+  const field = useRef<TextInput>(null)
+  const isUncovered = useTopSheet() === undefined
+  useEffect(() => {
+    if (isUncovered) field.current?.focus()
+  }, [isUncovered])
+
   function enter(text: string) {
     const pin = text.replace(/\D/g, '').slice(0, PIN_LENGTH)
     if (disabled || pin === value) return
@@ -46,6 +55,7 @@ export function PinPad({
   return (
     <View className="w-full max-w-[320px] gap-2 self-center">
       <CodeField
+        ref={field}
         aria-label={label}
         value={value}
         onChangeText={enter}

@@ -87,7 +87,7 @@ export function PhraseScreen({
       {copy === 'done' && (
         <Notice tone="success">
           Copied. The clipboard is emptied after {SECRET_CLIPBOARD_SECONDS}{' '}
-          seconds.
+          seconds, or once you are back in this app.
         </Notice>
       )}
       <ConfirmSheet

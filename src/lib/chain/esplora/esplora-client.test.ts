@@ -65,7 +65,10 @@ test('asks for no caching, cookies or redirects', async () => {
   await client.addressMarker(ours)
   const [[request, init]] = spy.mock.calls
   spy.mockRestore()
-  expect(init).toMatchObject({ cache: 'no-store', credentials: 'omit' })
-  expect(request.redirect).toBe('manual')
+  expect(init).toMatchObject({
+    cache: 'no-store',
+    credentials: 'omit',
+    redirect: 'manual',
+  })
   expect(request.headers.get('Cache-Control')).toBe('no-store')
 })

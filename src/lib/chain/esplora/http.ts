@@ -13,13 +13,15 @@ export interface HttpReply {
 const MAX_REPLY_BYTES = 32_000_000
 
 // An HTTP cache would keep addresses on disk in the clear, past a wipe, and a
-// cookie would link one profile to the other. On phones axios drops these options.
+// cookie would link one profile to the other. The phones' `Request` drops these
+// options, and `redirect` too, so they go beside it.
 const tracelessFetch = (request: URL | Request | string, init?: RequestInit) =>
   // eslint-disable-next-line no-restricted-globals -- this is the door
   fetch(request, {
     ...init,
     cache: 'no-store',
     credentials: 'omit',
+    redirect: 'manual',
     referrerPolicy: 'no-referrer',
   })
 
@@ -40,7 +42,6 @@ export async function httpRequest(
       signal,
       // XMLHttpRequest follows every redirect, which would hand an address to another host.
       adapter: 'fetch',
-      maxRedirects: 0,
       env: { fetch: tracelessFetch },
       timeout: TIMEOUT_MS,
       maxContentLength: MAX_REPLY_BYTES,
