@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+const { resolveRequest } = require('./tools/metro/replacements')
+
 const isDevelopment =
   (process.env.APP_VARIANT ?? 'development') === 'development'
 const hasStories = isDevelopment && process.env.APP_STORIES !== 'off'
@@ -25,7 +27,9 @@ resolver.sourceExts = [
 resolver.blockList = [
   resolver.blockList,
   hasStories ? [] : /[\\/]app[\\/]\(dev\)[\\/].*/,
+  isDevelopment ? [] : /[\\/]\(practice\)[\\/].*/,
 ].flat()
+resolver.resolveRequest = resolveRequest
 
 // A module loads when it is first used, so that the lock screen waits for no
 // curve, descriptor or price code.

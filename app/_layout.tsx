@@ -8,12 +8,12 @@ import { AuthorizationSheet } from '@src/components/authorization-sheet'
 import { DamageSheet } from '@src/components/damage-sheet'
 import { IdleWarning } from '@src/components/idle-warning'
 import { KitProvider } from '@src/components/kit/kit-provider'
+import { networkMark } from '@src/components/practice-parts'
 import { PrivacyCover } from '@src/components/privacy-cover'
 import { useWallets } from '@src/hooks/use-wallets'
 import { usePreferences } from '@src/hooks/use-preferences'
 import { isTrouble, TroubleScreen } from '@src/screens/lock/trouble-screen'
 import { noteActivity, startAutoLock } from '@src/state/auto-lock'
-import { practice } from '@src/state/practice'
 import { lock, useSession } from '@src/state/session'
 import { launch } from '@src/state/unlock'
 
@@ -24,7 +24,7 @@ function Themed({ children }: { children: ReactNode }) {
       theme={theme}
       unit={unit}
       locale={locale}
-      networkMark={practice && 'Practice network: these coins have no value'}
+      networkMark={networkMark}
     >
       {children}
     </KitProvider>

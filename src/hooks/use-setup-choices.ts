@@ -1,5 +1,3 @@
-import { addSampleWallet } from '@src/state/sample-wallet'
-
 import { useBeginSetup } from './use-begin-setup'
 
 /** The ways to a new wallet. Each goes through PIN set-up when that is due. */
@@ -10,6 +8,5 @@ export function useSetupChoices() {
     onImport: () => begin('/import'),
     onRestore: () => begin('/restore'),
     onChooseServer: () => begin('/settings/server'),
-    onOpenSample: addSampleWallet ? () => begin('/sample') : undefined,
   }
 }

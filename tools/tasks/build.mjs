@@ -11,6 +11,7 @@ const APP_SOURCES = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'tools/metro',
   'tailwind.config.js',
   'package.json',
 ]
@@ -29,7 +30,7 @@ export function buildWeb() {
   )
 }
 
-/** The production bundles of both phones, as text so that they can be checked. */
+/** The production bundles of both phones, as text, and their check. */
 export function exportPhoneBundles() {
   prepareSource()
   expoExport(
@@ -44,4 +45,5 @@ export function exportPhoneBundles() {
     ],
     { APP_VARIANT: 'production' },
   )
+  run('tsx', ['tools/checks/main.ts'])
 }

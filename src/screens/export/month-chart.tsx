@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { ScrollView, View } from 'react-native'
 
 import { useKit } from '@src/components/kit/kit-context'

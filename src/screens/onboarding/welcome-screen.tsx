@@ -3,9 +3,9 @@ import { useWindowDimensions, View } from 'react-native'
 import { AppMark } from '@src/components/kit/app-mark'
 import { Button } from '@src/components/kit/button'
 import { IconButton } from '@src/components/kit/icon-button'
-import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
 import { Text } from '@src/components/kit/text'
+import { SampleWalletOffer } from '@src/components/practice-parts'
 
 import { KeyIllustration } from './key-illustration'
 
@@ -19,8 +19,6 @@ interface WelcomeScreenProps {
   onImport: () => void
   onRestore: () => void
   onChooseServer: () => void
-  /** Given on the practice network only. */
-  onOpenSample?: () => void
 }
 
 export function WelcomeScreen({
@@ -29,7 +27,6 @@ export function WelcomeScreen({
   onImport,
   onRestore,
   onChooseServer,
-  onOpenSample,
 }: WelcomeScreenProps) {
   const { height } = useWindowDimensions()
   return (
@@ -65,13 +62,7 @@ export function WelcomeScreen({
           nothing is sent to us.
         </Text>
       </View>
-      {onOpenSample && (
-        <Notice
-          action={{ label: 'Open the sample wallet', onPress: onOpenSample }}
-        >
-          Just looking? Start with a few years of history.
-        </Notice>
-      )}
+      <SampleWalletOffer />
       <View className="gap-2">
         <Button label="Create a wallet" onPress={onCreate} />
         <Button

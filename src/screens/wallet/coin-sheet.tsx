@@ -55,7 +55,7 @@ export function CoinSheet({
           <View>
             <SwitchRow
               label="Frozen"
-              detail="A frozen coin is never spent."
+              detail="Never spent, unless you pick it by hand."
               value={isFrozen(labels, coin.outpoint)}
               onChange={frozen => freeze.run(coin.outpoint, frozen)}
             />

@@ -7,9 +7,10 @@ import { useKit } from '@src/components/kit/kit-context'
 import { RoundAction } from '@src/components/kit/round-action'
 import { Tabs } from '@src/components/kit/tabs'
 import { Text } from '@src/components/kit/text'
-import type { NetworkId } from '@src/lib/bitcoin/network'
+import { FaucetAction } from '@src/components/practice-parts'
 import { formatSats } from '@src/lib/money/format'
 import type { Balance } from '@src/lib/wallet/view'
+import type { Wallet } from '@src/lib/wallet/wallet'
 
 export const WALLET_TABS = [
   { value: 'transactions', label: 'Transactions' },
@@ -20,7 +21,7 @@ export const WALLET_TABS = [
 export type WalletTab = (typeof WALLET_TABS)[number]['value']
 
 interface WalletOverviewProps {
-  network: NetworkId
+  wallet: Wallet
   /** Null until the first sync. */
   sats: number | null
   /** Undefined while the wallet opens. */
@@ -31,13 +32,11 @@ interface WalletOverviewProps {
   onSend: () => void
   onKeys: () => void
   onSettings: () => void
-  /** On the practice chain alone. */
-  onFaucet?: () => void
 }
 
 /** What stands above every tab: the balance, the actions and the notices. */
 export function WalletOverview({
-  network,
+  wallet,
   sats,
   balance,
   notices,
@@ -46,7 +45,6 @@ export function WalletOverview({
   onSend,
   onKeys,
   onSettings,
-  onFaucet,
 }: WalletOverviewProps) {
   return (
     <View>
@@ -54,7 +52,12 @@ export function WalletOverview({
         {sats !== null ? (
           <>
             <Amount variant="display" sats={sats} testID="balance" />
-            <FiatAmount sats={sats} network={network} withSource center />
+            <FiatAmount
+              sats={sats}
+              network={wallet.account.network}
+              withSource
+              center
+            />
             <BalancePart sats={balance?.pending} state="pending" />
             <BalancePart sats={balance?.immature} state="not yet spendable" />
           </>
@@ -66,9 +69,7 @@ export function WalletOverview({
         <View className="mt-4 flex-row justify-evenly self-stretch">
           <RoundAction icon="arrow-up-right" label="Send" onPress={onSend} />
           <RoundAction icon="qr" label="Export key" onPress={onKeys} />
-          {onFaucet && (
-            <RoundAction icon="droplet" label="Faucet" onPress={onFaucet} />
-          )}
+          <FaucetAction wallet={wallet} />
           <RoundAction icon="sliders" label="Manage" onPress={onSettings} />
         </View>
       </View>

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native'
 
 import { EmptyState } from '@src/components/kit/empty-state'
 import { Loading } from '@src/components/kit/loading'
-import { Notice } from '@src/components/kit/notice'
 import { WalletNotices } from '@src/components/wallet-notices'
 import { useAction } from '@src/hooks/use-action'
 import { useReservedOutpoints } from '@src/hooks/use-drafts'
@@ -27,7 +26,6 @@ import {
   type WalletTab,
 } from '@src/screens/wallet/wallet-overview'
 import { WalletScreen } from '@src/screens/wallet/wallet-screen'
-import { drawFromFaucet, hasFaucet } from '@src/state/faucet'
 import { setFrozen, setLabel } from '@src/state/labels'
 import { useKeysMissing } from '@src/state/secrets'
 import { syncWallet } from '@src/state/wallet-sync'
@@ -40,29 +38,27 @@ export default function WalletRoute() {
   const wallets = useListedWallets()
   const view = useWalletView(id)
   const status = useSyncStatus(id)
-  const faucet = useAction(() => drawFromFaucet(id))
   const params = useLocalSearchParams<{ tab?: string }>()
   const tab =
     WALLET_TABS.find(({ value }) => value === params.tab)?.value ??
     'transactions'
 
+  // The stored balance trails the rows by one write, but outlives a lost cache.
+  const stored = wallets.find(listed => listed.wallet.id === id)
+  const sats =
+    view && stored?.updatedAt ? view.balance.total : (stored?.sats ?? null)
+
   const overview = (
     <WalletOverview
-      network={wallet.account.network}
-      sats={wallets.find(listed => listed.wallet.id === id)?.sats ?? null}
+      wallet={wallet}
+      sats={sats}
       balance={view?.balance}
-      notices={
-        <>
-          <Notice tone="danger">{faucet.error}</Notice>
-          <WalletNotices wallet={wallet} />
-        </>
-      }
+      notices={<WalletNotices wallet={wallet} />}
       tab={tab}
       onTab={showTab}
       onSend={() => router.push(`/wallet/${id}/send`)}
       onKeys={() => router.push(`/wallet/${id}/keys`)}
       onSettings={() => router.push(`/wallet/${id}/settings`)}
-      onFaucet={hasFaucet(wallet) ? faucet.run : undefined}
     />
   )
   const Tab = TABS[tab]

@@ -1,0 +1,1 @@
+export { DescriptorChecksum as checksum } from '@bitcoinerlab/descriptors-core/dist/checksum'
