@@ -28,12 +28,12 @@ const hardened = (index: number) => index + HARDENED_OFFSET
 const MULTISIG_PURPOSES = [45, 48, 87].map(hardened)
 const TAPROOT_PURPOSE = hardened(86)
 
-const isHardened = (index: number) => index >= HARDENED_OFFSET
+export const isHardened = (index: number) => index >= HARDENED_OFFSET
 
 export const formatStep = (index: number) =>
   isHardened(index) ? `${index - HARDENED_OFFSET}h` : `${index}`
 
-function parsePath(path: string): number[] {
+export function parsePath(path: string): number[] {
   const text = path.trim().replace(/^m(\/|$)|^\//i, '')
   const steps = text ? text.split('/') : []
   return steps.map(step => {
@@ -48,7 +48,7 @@ function parsePath(path: string): number[] {
   })
 }
 
-const typeOfPurpose = (purpose?: number) =>
+export const typeOfPurpose = (purpose?: number) =>
   ADDRESS_TYPE_IDS.find(id => hardened(ADDRESS_TYPES[id].purpose) === purpose)
 
 /** Without a path, a key's own depth and index still give BIP45 and BIP48 away. */

@@ -9,23 +9,8 @@ import { formatStep, gatherAccounts, NO_FINGERPRINT } from './account-key'
 import type { FoundAccounts } from './classified'
 import { readDescriptor, readKeyExpression } from './descriptor-text'
 import { refusal } from './refusals'
+import { SCRIPT_TAGS, TYPE_TAGS } from './ur-tags'
 
-/** The script tags of BCR-2020-010. */
-const SCRIPT_TAGS: Record<number, string> = {
-  400: 'sh',
-  401: 'wsh',
-  402: 'pk',
-  403: 'pkh',
-  404: 'wpkh',
-  405: 'combo',
-  406: 'multi',
-  407: 'sortedmulti',
-  408: 'raw',
-  409: 'tr',
-  410: 'cosigner',
-}
-/** Key, path, coin, single key, address, output, PSBT, account. The newer names add 40000. */
-const TYPE_TAGS = [303, 304, 305, 306, 307, 308, 310, 311]
 const SECRET_TYPES = /^(crypto-)?(seed|bip39|sskr)$/
 /** No account export comes near this, and it bounds the nesting. */
 const MAX_KEY_BYTES = 50_000
@@ -40,9 +25,11 @@ class Script {
 function decodeCbor(cbor: Uint8Array): unknown {
   // Signers leave type tags out as they please, so only a value's place counts.
   const tags: TagDecoder[] = []
-  for (const tag of TYPE_TAGS) tags[tag] = tags[tag + 40000] = value => value
-  for (const [tag, name] of Object.entries(SCRIPT_TAGS)) {
-    tags[Number(tag)] = content => new Script(name, content)
+  for (const tag of Object.values(TYPE_TAGS)) {
+    tags[tag] = tags[tag + 40000] = value => value
+  }
+  for (const [name, tag] of Object.entries(SCRIPT_TAGS)) {
+    tags[tag] = content => new Script(name, content)
   }
   return decode(cbor, { useMaps: true, tags })
 }
