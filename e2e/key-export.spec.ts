@@ -93,6 +93,7 @@ test.describe('key export', { tag: '@key-export' }, () => {
     const account = testAccount()
     const descriptor = descriptorOf(account)
     const name = '<b>Ann & Bo</b>'
+    await page.addInitScript('navigator.share = async () => {}')
     await openImport(page)
     await importPhrase(page, TEST_PHRASE)
     await context.setOffline(true)
@@ -111,6 +112,7 @@ test.describe('key export', { tag: '@key-export' }, () => {
     const saved = await saveFile(page)
     expect(saved.name).toBe('b-ann-bo-b-73c5da0a-regtest-descriptor.txt')
     expect(saved.content.toString()).toBe(`${descriptor}\n`)
+    expect(await saveFile(page, 'Share')).toEqual(saved)
 
     await chooseApp(page, 'Electrum')
     await expect(page.getByText('Use a master key')).toBeVisible()
@@ -185,5 +187,12 @@ test.describe('key export', { tag: '@key-export' }, () => {
     await expect(page.getByText('Origin unknown')).toBeHidden()
     await chooseApp(page, 'Another phone')
     await expect(shownText(page)).toHaveText(descriptorOf(account))
+
+    await button(page, 'Correct fingerprint or path').click()
+    await page
+      .getByRole('textbox', { name: 'Master fingerprint' })
+      .fill('0a0b0c0d')
+    await button(page, 'Save').click()
+    await expect(shownText(page)).toContainText('wpkh([0a0b0c0d/84h/1h/0h]')
   })
 })

@@ -63,8 +63,6 @@ export function ExportCode({
         center
         testID="export-text"
         variant="caption"
-        // Inter would draw the x in 7x5 as a multiplication sign.
-        style={{ fontVariant: ['no-contextual'] }}
         className="web:break-all"
       >
         {text}

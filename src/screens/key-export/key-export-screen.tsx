@@ -38,6 +38,8 @@ interface KeyExportScreenProps {
   source: ExportSource
   /** Nothing should be paid to such a wallet, so no address is shown. */
   areKeysMissing: boolean
+  /** Its origin may have been typed, so it can be corrected. */
+  isWatchOnly: boolean
   /** Where the wallet's signer shows its fingerprint. */
   fingerprintMenu?: string | null
   onOrigin: (origin: KeyOrigin) => Promise<void>
@@ -49,6 +51,7 @@ interface KeyExportScreenProps {
 export function KeyExportScreen({
   source,
   areKeysMissing,
+  isWatchOnly,
   fingerprintMenu,
   onOrigin,
   onEnlarge,
@@ -60,7 +63,7 @@ export function KeyExportScreen({
     app: 'sparrow',
   })
   const [isCoarse, setCoarse] = useState(false)
-  const [isAddingOrigin, setAddingOrigin] = useState(false)
+  const [isEditingOrigin, setEditingOrigin] = useState(false)
   const app = APPS[choice.app]
   const form = choice.form ?? app.form(account)
   const shown = useMemo(
@@ -74,7 +77,7 @@ export function KeyExportScreen({
   const print = useAction(async () =>
     onPrint(await sheetHtml(source, addresses)),
   )
-  const addOrigin = () => setAddingOrigin(true)
+  const editOrigin = () => setEditingOrigin(true)
 
   return (
     <Page
@@ -133,25 +136,34 @@ export function KeyExportScreen({
           title="This form needs the key’s origin"
           message="Add the fingerprint and the path, or choose another form."
         >
-          <Button label="Add them" variant="secondary" onPress={addOrigin} />
+          <Button label="Add them" variant="secondary" onPress={editOrigin} />
         </EmptyState>
       )}
-      <KeyDetails {...{ source, addresses }} onAddOrigin={addOrigin} />
-      <Row
-        last
-        icon="printer"
-        label="Print a sheet"
-        detail="To restore this wallet as watch-only"
-        disabled={print.busy}
-        onPress={print.run}
-      />
+      <KeyDetails {...{ source, addresses }} onAddOrigin={editOrigin} />
+      <View>
+        {isWatchOnly && account.origin && (
+          <Row
+            icon="fingerprint"
+            label="Correct fingerprint or path"
+            onPress={editOrigin}
+          />
+        )}
+        <Row
+          last
+          icon="printer"
+          label="Print a sheet"
+          detail="To restore this wallet as watch-only"
+          disabled={print.busy}
+          onPress={print.run}
+        />
+      </View>
       <Notice tone="danger">{print.error}</Notice>
       <OriginSheet
-        visible={isAddingOrigin}
+        visible={isEditingOrigin}
         account={account}
         menu={fingerprintMenu}
         onSave={onOrigin}
-        onClose={() => setAddingOrigin(false)}
+        onClose={() => setEditingOrigin(false)}
       />
     </Page>
   )

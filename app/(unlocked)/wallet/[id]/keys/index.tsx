@@ -17,6 +17,7 @@ export default function KeyExportRoute() {
     <KeyExportScreen
       source={useExportSource(wallet)}
       areKeysMissing={useKeysMissing(wallet)}
+      isWatchOnly={wallet.kind === 'watch_only'}
       fingerprintMenu={signer && SIGNERS[signer].fingerprintMenu}
       onOrigin={origin => updateWallet(id, { origin })}
       onEnlarge={(form, isCoarse) =>
