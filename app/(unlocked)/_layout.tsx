@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import { useEffect } from 'react'
 
+import { BackupWatcher } from '@src/components/backup-watcher'
 import { useResumeAfterLock } from '@src/hooks/use-resume-after-lock'
 import { useSession } from '@src/state/session'
 import { startSync } from '@src/state/wallet-sync'
@@ -11,5 +12,11 @@ export default function UnlockedLayout() {
   useEffect(() => {
     if (isUnlocked) startSync()
   }, [isUnlocked])
-  return isUnlocked ? <Stack screenOptions={{ headerShown: false }} /> : null
+  if (!isUnlocked) return null
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <BackupWatcher />
+    </>
+  )
 }

@@ -5,6 +5,11 @@ import {
   signPayment,
   TEST_SECRET,
 } from '../../tools/testing/wallet-life'
+import {
+  openText,
+  resetBackups,
+  restoreAll,
+} from '../../tools/testing/backup-life'
 import { crashAtEveryWrite, restart } from '../../tools/testing/crash'
 import { phone, resetPhone } from '../../tools/testing/phone'
 import {
@@ -14,13 +19,16 @@ import {
   unlockTestSession,
 } from '../../tools/testing/test-session'
 import { testAccount } from '../../tools/testing/test-wallet'
+import { backupRecord } from '../lib/backup/backup-settings'
 import { upkeepRecord } from '../lib/vault/upkeep'
 import { walletSummaryRecord } from '../lib/wallet/wallet-records'
+import { backUp } from './backup'
 import { broadcastDraft } from './broadcast'
 import { damagedRecords } from './damage'
 import { vault } from './device'
 import { getDrafts, settleDrafts } from './drafts'
 import { beginImport, finishImport, scanImport } from './import'
+import { importLabels } from './label-files'
 import { getLabels, setLabel } from './labels'
 import { setPreferences } from './preferences'
 import { getRecord } from './records'
@@ -30,7 +38,7 @@ import { currentProfile, useSession } from './session'
 import { setUpPin, unlockWithPin, walletQueue } from './unlock'
 import { syncWallet } from './wallet-sync'
 import { getWalletView } from './wallet-views'
-import { deleteWallet, getWallets } from './wallets'
+import { addHotWallets, deleteWallet, getWallets } from './wallets'
 
 const [NEW_PIN, WIPE_PIN] = ['246801', '999000']
 const { phrase } = TEST_SECRET
@@ -39,6 +47,7 @@ const account = testAccount()
 let ledger
 beforeEach(async () => {
   ledger = newLedger()
+  resetBackups()
   await unlockTestSession()
 })
 afterAll(lockTestSession)
@@ -146,6 +155,52 @@ test('labelling', async () => {
   expect([before[0].labels, after[0].labels]).toEqual([['Old'], ['New']])
 })
 
+test('label import', async () => {
+  const wallet = await addTestWallet()
+  const refOf = at => at.toString(16).padStart(64, '0')
+  await setLabel(wallet.id, 'tx', refOf(0), 'Old')
+  // Enough for several chunks.
+  const lines = Array.from({ length: 2000 }, (_, at) =>
+    JSON.stringify({ type: 'tx', ref: refOf(at), label: 'New' }),
+  )
+  const { before, after } = await crashAtEveryWrite(
+    () => importLabels(wallet, new TextEncoder().encode(lines.join('\n'))),
+    profile,
+  )
+  expect(before[0].labels).toEqual(['Old'])
+  expect(after[0].labels).toEqual(lines.map(() => 'New'))
+})
+
+test('backup', async () => {
+  await addTestWallet()
+  const { before, after } = await crashAtEveryWrite(backUp, async () => {
+    const wallets = await profile()
+    const { isOn, lastGood } = getRecord(backupRecord)
+    return { wallets, isOn, hasTime: lastGood !== null }
+  })
+  expect(before).toMatchObject({ isOn: false, hasTime: false })
+  expect(after).toEqual({ ...before, isOn: true, hasTime: true })
+})
+
+test('restore', async () => {
+  const { id } = await addTestWallet()
+  await setLabel(id, 'tx', 'aa', 'Mine')
+  await addHotWallets({
+    secret: TEST_SECRET,
+    accounts: [testAccount('p2pkh')],
+    verified: true,
+  })
+  const { content } = await backUp()
+  await unlockTestSession()
+  const backup = await openText(content)
+  const { before, after } = await crashAtEveryWrite(
+    () => restoreAll(backup),
+    profile,
+  )
+  expect(before).toEqual([])
+  expect(after).toMatchObject([{ phrase, labels: ['Mine'] }, { phrase }])
+})
+
 test('sync', async () => {
   const { id } = await fundedWallet()
   ledger.pay(addressOf(account, 1), 20_000)
@@ -173,17 +228,24 @@ test('broadcast', async () => {
 test('delete', async () => {
   const { id, secretId } = await fundedWallet()
   await setLabel(id, 'tx', 'aa', 'Mine')
+  await backUp()
   const { before, after } = await crashAtEveryWrite(
     () => deleteWallet(id),
     async () => {
       const wallets = await profile()
       await walletQueue(async () => {})
       const hasSecret = await currentProfile().keychain.hasSecret(secretId)
-      return { wallets, hasSecret, labels: Object.keys(getLabels(id)) }
+      const toDrop = getRecord(backupRecord).accountsToDrop
+      return { wallets, hasSecret, toDrop, labels: Object.keys(getLabels(id)) }
     },
   )
   expect(before).toMatchObject({ wallets: [{ phrase, labels: ['Mine'] }] })
-  expect(after).toEqual({ wallets: [], hasSecret: false, labels: [] })
+  expect(after).toEqual({
+    wallets: [],
+    hasSecret: false,
+    toDrop: [account],
+    labels: [],
+  })
 })
 
 test('wipe', async () => {

@@ -1,28 +1,39 @@
 import { writeStoreFixture } from '../../tools/testing/write-store-fixture'
-import { readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { hex } from '@scure/base'
 
+import {
+  addFixturePasskey,
+  backupsSettled,
+  resetBackups,
+  writeIn,
+} from '../../tools/testing/backup-life'
 import { restart } from '../../tools/testing/crash'
 import { phone } from '../../tools/testing/phone'
+import { recordKinds } from '../../tools/testing/record-kinds'
 import {
   lockTestSession,
   reopenTestSession,
   TEST_PIN,
 } from '../../tools/testing/test-session'
 import { TEST_PHRASE } from '../../tools/testing/test-wallet'
+import { backupRecord } from '../lib/backup/backup-settings'
 import { ChunkStore } from '../lib/storage/chunk-store'
+import { backUp } from './backup'
+import { watchBackups } from './backup-watch'
 import { device, vault } from './device'
 import { getDrafts } from './drafts'
 import { getLabels } from './labels'
 import { getPreferences } from './preferences'
-import { loadRecord } from './records'
+import { getRecord, loadRecord } from './records'
+import { openBackupFolder } from './restore'
 import { withSecret } from './secrets'
 import { currentProfile } from './session'
 import { unlockWithPin } from './unlock'
 import { getWalletView } from './wallet-views'
-import { getWallets } from './wallets'
+import { deleteWallet, getWallets } from './wallets'
 
 // Every release must open this file as it is. A new format gets a file of its own.
 const FIXTURE = join(__dirname, 'fixtures/store-format-1.json')
@@ -30,23 +41,15 @@ const PINS = { decoy: '246801', wipe: '999000' }
 
 require('react-native-quick-crypto').hasRealScryptCost = true
 
-function recordKinds() {
-  const lib = join(__dirname, '../lib')
-  return readdirSync(lib, { recursive: true })
-    .map(name => join(lib, name))
-    .filter(file => /(?<!\.test)\.ts$/.test(file))
-    .filter(file => /^export const \w+: RecordKind</m.test(read(file)))
-    .flatMap(file => Object.values(require(file)))
-    .filter(value => value?.tier)
-}
-
 const read = file => readFileSync(file, 'utf8')
 
 beforeAll(async () => {
   if (process.env.WRITE_STORE_FIXTURE) await writeStoreFixture(FIXTURE, PINS)
 })
 beforeEach(() => {
-  const { keychain, rows } = JSON.parse(read(FIXTURE))
+  const { keychain, rows, archives } = JSON.parse(read(FIXTURE))
+  resetBackups()
+  for (const [name, text] of Object.entries(archives)) writeIn(null, name, text)
   return restart({
     keychain: Object.entries(keychain).map(([name, password]) => [
       name,
@@ -71,6 +74,7 @@ test('the main PIN opens the wallets, their secret and what the user made', asyn
   expect(Object.values(getLabels(hot.id))).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ type: 'tx', label: 'Salary ₿' }),
+      expect.objectContaining({ label: 'Imported', extra: 1 }),
       expect.objectContaining({ type: 'output', spendable: false }),
     ]),
   )
@@ -98,6 +102,17 @@ test('every record that the user made is still read by its kind', async () => {
   }
   expect(entries.length).toBeGreaterThan(10)
   expect(unread).toEqual([])
+})
+
+test('backup goes on under its passkey, and a deletion reaches the old archive', async () => {
+  await reopenTestSession()
+  addFixturePasskey(getRecord(backupRecord).passkey.id)
+  watchBackups()
+  await deleteWallet(getWallets()[0].id)
+  await backupsSettled()
+  const { wallets } = await openBackupFolder(null)
+  expect(wallets).toMatchObject([{ wallet: { name: 'Cold' } }])
+  await backUp()
 })
 
 test('the emergency PINs still work', async () => {

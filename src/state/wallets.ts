@@ -1,3 +1,4 @@
+import { noteDeletedWallets } from '@src/lib/backup/backup-settings'
 import type { Account, AddressType, KeyOrigin } from '@src/lib/bitcoin/account'
 import {
   accountOf,
@@ -75,9 +76,11 @@ export const hotWalletRefusal = (network: NetworkId): string | null =>
 /**
  * Stores the list that `change` makes. What `change` writes to the keychain comes
  * first and deletions from it come last, so that a crash loses no secret.
+ * What `alongside` edits is stored with the list, or not at all.
  */
-async function changeWallets(
+export async function changeWallets(
   change: (wallets: Wallet[], profile: Profile) => Wallet[] | Promise<Wallet[]>,
+  alongside?: (edit: RecordEdit) => void,
 ): Promise<void> {
   const profile = requireProfile()
   const isOpen = watchSession()
@@ -89,6 +92,8 @@ async function changeWallets(
       edit.set(walletsRecord, undefined, after)
       for (const { id } of deleted) edit.removeScope(id)
       noteUnusedSecrets(edit, before, after)
+      noteDeletedWallets(edit, deleted)
+      alongside?.(edit)
     })
     // The change stands; if this fails, the next unlock does it.
     await alignKeychain(profile).catch(() => undefined)
@@ -124,7 +129,7 @@ const newWallet = (wallets: Wallet[], account: Account, name: string) => ({
   gapLimit: DEFAULT_GAP_LIMIT,
 })
 
-const withWallet = (wallets: Wallet[], wallet: Wallet) =>
+export const withWallet = (wallets: Wallet[], wallet: Wallet): Wallet[] =>
   wallets.some(({ id }) => id === wallet.id)
     ? wallets.map(other => (other.id === wallet.id ? wallet : other))
     : [...wallets, wallet]

@@ -2,6 +2,9 @@
 const life = require('./wallet-life')
 const { writeFileSync } = require('node:fs')
 
+const { provider } = require('react-native-passkeys')
+
+const backups = require('./backup-life')
 const { phone } = require('./phone')
 const session = require('./test-session')
 const { testAccount } = require('./test-wallet')
@@ -22,6 +25,11 @@ async function writeStoreFixture(file, pins) {
   ledger.mine()
   await state('wallet-sync').syncWallet(id)
   await state('labels').setLabel(id, 'tx', txid, 'Salary ₿')
+  const line = { type: 'xpub', ref: account.xpub, label: 'Imported', extra: 1 }
+  await state('label-files').importLabels(
+    wallet,
+    Buffer.from(JSON.stringify(line)),
+  )
   await state('labels').setFrozen(id, `${txid}:0`, true)
   const sent = await life.signPayment(wallet, 30_000, 'Rent')
   await state('broadcast').broadcastDraft(id, sent)
@@ -38,6 +46,11 @@ async function writeStoreFixture(file, pins) {
   const server = { kind: 'esplora', url: 'http://127.0.0.1:3002' }
   await state('server-settings').setCustomServer('regtest', server)
 
+  backups.resetBackups()
+  const keep = provider.passkeys.set.bind(provider.passkeys)
+  provider.passkeys.set = id => keep(id, { secret: backups.FIXTURE_PASSKEY })
+  await state('backup').backUp()
+
   for (const role of ['decoy', 'wipe']) {
     await (
       await state('security').beginPinChange(role)
@@ -53,6 +66,7 @@ async function writeStoreFixture(file, pins) {
       [...phone.keychain].map(([name, item]) => [name, item.password]),
     ),
     rows: Object.fromEntries(phone.rows),
+    archives: backups.filesIn(),
   }
   writeFileSync(file, `${JSON.stringify(stored, null, 2)}\n`)
 }

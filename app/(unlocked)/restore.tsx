@@ -1,0 +1,96 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import { useAction } from '@src/hooks/use-action'
+import { useBackupAvailable } from '@src/hooks/use-backup-available'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useRecord } from '@src/hooks/use-record'
+import { backupRecord } from '@src/lib/backup/backup-settings'
+import { MAX_ARCHIVE_BYTES } from '@src/lib/backup/backup-store'
+import type { FoundWallet } from '@src/lib/backup/findings'
+import type { Wallet } from '@src/lib/wallet/wallet'
+import { canPickFolder, pickBackupFolder } from '@src/platform/backup-stores'
+import { pickFile } from '@src/platform/files'
+import { PickWalletsScreen } from '@src/screens/backup/pick-wallets-screen'
+import { RestoredScreen } from '@src/screens/backup/restored-screen'
+import { SourceScreen } from '@src/screens/backup/source-screen'
+import { UnavailableScreen } from '@src/screens/backup/unavailable-screen'
+import {
+  keylessReason,
+  openBackupFile,
+  openBackupFolder,
+  type OpenedBackup,
+  restoreWallets,
+} from '@src/state/restore'
+import { syncWallet } from '@src/state/wallet-sync'
+import { findWallet } from '@src/state/wallets'
+
+export default function RestoreRoute() {
+  const isAvailable = useBackupAvailable()
+  const { isOn } = useRecord(backupRecord)
+  const goBack = useGoBack('/')
+  const [backup, setBackup] = useState<OpenedBackup | null>(null)
+  const [restored, setRestored] = useState<Wallet[] | null>(null)
+  const opening = useAction(async (open: () => Promise<OpenedBackup>) =>
+    setBackup(await open()),
+  )
+  const restoring = useAction(async (picked: FoundWallet[]) => {
+    const wallets = await restoreWallets(backup!, picked)
+    for (const { id } of wallets) void syncWallet(id)
+    setRestored(wallets)
+    setBackup(null)
+  })
+
+  if (!isAvailable) {
+    const isChecking = isAvailable === null
+    return (
+      <UnavailableScreen
+        title="Restore"
+        isChecking={isChecking}
+        onBack={goBack}
+      />
+    )
+  }
+  if (restored) {
+    const finish = () => {
+      router.dismissTo('/home')
+      if (restored.length === 1) router.push(`/wallet/${restored[0]!.id}`)
+    }
+    return (
+      <RestoredScreen wallets={restored} isBackupOn={isOn} onDone={finish} />
+    )
+  }
+  if (backup) {
+    return (
+      <PickWalletsScreen
+        offers={backup.wallets.map(found => ({
+          found,
+          isHere: findWallet(found.wallet.account) !== undefined,
+          keyless: keylessReason(backup, found),
+        }))}
+        unreadable={backup.unreadable}
+        busy={restoring.busy}
+        error={restoring.error}
+        onRestore={restoring.run}
+        onBack={() => {
+          restoring.clearError()
+          setBackup(null)
+        }}
+      />
+    )
+  }
+  const openPickedFolder = async () =>
+    openBackupFolder(await pickBackupFolder())
+  const openPickedFile = async () =>
+    openBackupFile((await pickFile(MAX_ARCHIVE_BYTES)).bytes)
+  return (
+    <SourceScreen
+      busy={opening.busy}
+      error={opening.error}
+      onFolder={canPickFolder ? () => opening.run(openPickedFolder) : undefined}
+      onFile={() => opening.run(openPickedFile)}
+      onOwnFolder={() => opening.run(() => openBackupFolder(null))}
+      onBack={goBack}
+    />
+  )
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import { useAction } from '@src/hooks/use-action'
+import { useBackupAvailable } from '@src/hooks/use-backup-available'
+import { useGoBack } from '@src/hooks/use-go-back'
+import { useRecord } from '@src/hooks/use-record'
+import { useWallets } from '@src/hooks/use-wallets'
+import { backupRecord, leftOutOf } from '@src/lib/backup/backup-settings'
+import type { ArchiveFile } from '@src/lib/backup/backup-store'
+import { canPickFolder, pickBackupFolder } from '@src/platform/backup-stores'
+import { BackupScreen } from '@src/screens/backup/backup-screen'
+import { UnavailableScreen } from '@src/screens/backup/unavailable-screen'
+import { backUp, turnBackupOff } from '@src/state/backup'
+import { useSecurity } from '@src/state/security-status'
+
+export default function BackupRoute() {
+  const isAvailable = useBackupAvailable()
+  const settings = useRecord(backupRecord)
+  const wallets = useWallets()
+  const missing = useSecurity(state => state.missingSecrets)
+  const goBack = useGoBack('/settings')
+  const [written, setWritten] = useState<ArchiveFile | null>(null)
+  const { run, busy, error } = useAction(
+    async (work: () => Promise<ArchiveFile | void>) =>
+      setWritten((await work()) ?? null),
+  )
+
+  if (!isAvailable && !settings.isOn) {
+    const isChecking = isAvailable === null
+    return (
+      <UnavailableScreen
+        title="Backup"
+        isChecking={isChecking}
+        onBack={goBack}
+      />
+    )
+  }
+  const keysMissing = wallets.filter(
+    wallet => wallet.kind === 'hot' && missing.includes(wallet.secretId),
+  )
+  const toPickedFolder = async () =>
+    backUp({ folder: await pickBackupFolder() })
+  return (
+    <BackupScreen
+      settings={settings}
+      leftOut={leftOutOf(settings, wallets).filter(
+        w => !keysMissing.includes(w),
+      )}
+      keysMissing={keysMissing}
+      file={written}
+      busy={busy}
+      error={error}
+      onBackUp={() => run(backUp)}
+      onTurnOff={() => run(turnBackupOff)}
+      onNewPasskey={() => run(() => backUp({ hasNewPasskey: true }))}
+      onOwnFolder={() => run(() => backUp({ folder: null }))}
+      onPickFolder={canPickFolder ? () => run(toPickedFolder) : undefined}
+      onRestore={() => router.push('/restore')}
+      onBack={goBack}
+    />
+  )
+}

@@ -1,0 +1,83 @@
+import { createDecipheriv, createHash, createHmac } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { TEST_PHRASE } from '../../../tools/testing/test-wallet'
+import { portableSuite } from '../crypto/portable-suite'
+import { openArchive } from './archive'
+import { archiveKeysOf, openSecret } from './archive-keys'
+
+// Every release must open this file as it is. A new format gets a file of its own.
+const archive = readFileSync(
+  join(__dirname, 'fixtures/format-1.backup'),
+  'utf8',
+)
+
+const hmac = (key, data) => createHmac('sha256', key).update(data).digest()
+const prfOutput = hmac(
+  Buffer.alloc(32, 7),
+  createHash('sha256')
+    .update('WebAuthn PRF\0bitcoin-hardware-wallet/backup/1')
+    .digest(),
+)
+const keys = archiveKeysOf(prfOutput)
+
+const open = (text, { outer } = keys) => openArchive(portableSuite, outer, text)
+const faultOf = (text, keys?) =>
+  open(text, keys).then(
+    () => 'opened',
+    error => error.code,
+  )
+
+test('OpenSSL opens the fixture by the documented steps, to the same contents', async () => {
+  function decrypt(purpose, base64, context) {
+    const sealed = Buffer.from(base64, 'base64')
+    const key = hmac(prfOutput, purpose)
+    const gcm = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12))
+    gcm.setAAD(Buffer.from(context)).setAuthTag(sealed.subarray(-16))
+    const plain = [gcm.update(sealed.subarray(12, -16)), gcm.final()]
+    return JSON.parse(Buffer.concat(plain).toString())
+  }
+  const [header, body] = archive.split('\n')
+  const contents = decrypt('outer', body, header.replace(/ \d+$/, ''))
+  const { sealedSecret } = contents.wallets[0]
+  const secret = { phrase: TEST_PHRASE, passphrase: '' }
+
+  expect(await open(archive)).toEqual(contents)
+  expect(decrypt('inner', sealedSecret, 'secret')).toEqual(secret)
+  expect(await openSecret(portableSuite, keys, sealedSecret)).toEqual(secret)
+  expect(JSON.stringify(contents)).not.toContain('abandon')
+})
+
+test('another passkey is named as the cause', async () => {
+  const other = archiveKeysOf(new Uint8Array(32))
+  expect(await faultOf(archive, other)).toBe('wrong-passkey')
+})
+
+test('a changed byte is refused, and never blamed on the passkey', async () => {
+  const bodyAt = archive.indexOf('\n') + 1
+  for (let at = 0; at < archive.length; at += at < bodyAt + 20 ? 1 : 97) {
+    const other = archive[at] === '0' ? '1' : '0'
+    const changed = archive.slice(0, at) + other + archive.slice(at + 1)
+    expect(await faultOf(changed)).toMatch(/-archive$/)
+  }
+})
+
+test('an archive that ends early is called cut off', async () => {
+  for (const length of [40, 80, 200, archive.length - 1]) {
+    expect(await faultOf(archive.slice(0, length))).toBe('cut-archive')
+  }
+})
+
+test.each([
+  [
+    'other line ends and a mark',
+    `\ufeff${archive.replace('\n', '\r\n')}\r\n`,
+    'opened',
+  ],
+  ['a later format', archive.replace(' 1 ', ' 2 '), 'newer-archive'],
+  ['an empty file', '', 'not-an-archive'],
+  ['a label file', '{"type":"tx"}\n', 'not-an-archive'],
+])('%s', async (_, text, outcome) => {
+  expect(await faultOf(text)).toBe(outcome)
+})

@@ -1,0 +1,27 @@
+import { recordKinds } from '../../../tools/testing/record-kinds'
+import { PROFILE_KINDS, WALLET_KINDS } from './carried-records'
+
+const LEFT_OUT = {
+  drafts: 'A signed payment must not come back after it was discarded.',
+  servers: 'Which server is safe to ask depends on the device and its network.',
+  preferences: 'They belong to the device.',
+  'auto-lock': 'An archive must not weaken the lock.',
+  'backup-settings': 'The grant of a folder does not travel.',
+}
+
+const carried = [...WALLET_KINDS, ...PROFILE_KINDS].map(({ kind }) => kind)
+
+test('every kind of record that the user makes is archived, or left out on purpose', () => {
+  const declared = recordKinds().filter(({ tier }) => tier === 'user')
+  expect(declared.map(({ name }) => name).sort()).toEqual(
+    [
+      'wallets',
+      ...carried.map(({ name }) => name),
+      ...Object.keys(LEFT_OUT),
+    ].sort(),
+  )
+})
+
+test('format 1 holds version 1 of each record: another needs a migration', () => {
+  expect(carried.filter(({ version }) => version !== 1)).toEqual([])
+})

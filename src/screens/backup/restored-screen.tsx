@@ -1,0 +1,31 @@
+import { Button } from '@src/components/kit/button'
+import { Notice } from '@src/components/kit/notice'
+import { Page } from '@src/components/kit/page'
+import { RestoreScan } from '@src/components/restore-scan'
+import type { Wallet } from '@src/lib/wallet/wallet'
+
+interface RestoredScreenProps {
+  wallets: Wallet[]
+  isBackupOn: boolean
+  onDone: () => void
+}
+
+export function RestoredScreen(props: RestoredScreenProps) {
+  return (
+    <Page
+      title="Restored"
+      progress={{ step: 3, of: 3 }}
+      intro="The scan for balances goes on if you leave this page."
+      onBack={props.onDone}
+      footer={<Button label="Done" onPress={props.onDone} />}
+    >
+      {props.wallets.map(wallet => (
+        <RestoreScan key={wallet.id} wallet={wallet} />
+      ))}
+      <Notice>
+        {!props.isBackupOn &&
+          'Backup is off on this device. Turn it on in Settings to keep later changes.'}
+      </Notice>
+    </Page>
+  )
+}
