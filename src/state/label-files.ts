@@ -1,6 +1,7 @@
 import { fileNamePart, type OutgoingFile } from '@src/lib/files'
 import {
   mergeLabels,
+  ownLinesLast,
   parseLabelFile,
   writeLabelFile,
 } from '@src/lib/labels/bip329'
@@ -17,7 +18,8 @@ export async function importLabels(
 ): Promise<ImportCounts> {
   const file = await parseLabelFile(bytes)
   const counts = await countImport(file, await getWalletView(id), account.xpub)
-  await changeLabels(id, labels => mergeLabels(labels, file.entries))
+  const entries = ownLinesLast(file.entries, account)
+  await changeLabels(id, labels => mergeLabels(labels, entries))
   return counts
 }
 

@@ -1,5 +1,6 @@
 import type { NetworkId } from '@src/lib/bitcoin/network'
 import { Cancelled, describeError } from '@src/lib/errors'
+import { shownTxLabels } from '@src/lib/labels/labels'
 import { movementsOf } from '@src/lib/tax/classify'
 import { taxNotesRecord } from '@src/lib/tax/notes'
 import {
@@ -10,6 +11,8 @@ import {
 } from '@src/lib/tax/report'
 import { summarise, type Summary } from '@src/lib/tax/summary'
 import { walletsOfOwner, type TaxWallet } from '@src/lib/tax/tax-wallet'
+import type { Wallet } from '@src/lib/wallet/wallet'
+import { walletSummaryRecord } from '@src/lib/wallet/wallet-records'
 
 import { getLabels } from './labels'
 import { useWalletViews } from './open-wallets'
@@ -35,23 +38,34 @@ const PROGRESS_STEP = 0.05
 const walletsOn = (network: NetworkId) =>
   getWallets().filter(({ account }) => account.network === network)
 
+const isIncomplete = ({ id }: Wallet) =>
+  getRecord(walletSummaryRecord, id).updatedAt === null
+
+async function taxWalletOf(wallet: Wallet): Promise<TaxWallet> {
+  const { id, name, account, kind } = wallet
+  const view = await getWalletView(id)
+  const notes = getRecord(taxNotesRecord, id)
+  return {
+    id,
+    name,
+    account,
+    history: view.history,
+    isIncomplete: isIncomplete(wallet),
+    labels: await shownTxLabels(getLabels(id), view),
+    // Only a watched wallet has the switch, and its phrase may have come since.
+    notes: { ...notes, isForeign: notes.isForeign && kind === 'watch_only' },
+  }
+}
+
 const taxWalletsOn = (network: NetworkId): Promise<TaxWallet[]> =>
-  Promise.all(
-    walletsOn(network).map(async ({ id, name, account }) => ({
-      id,
-      name,
-      account,
-      history: (await getWalletView(id)).history,
-      labels: getLabels(id),
-      notes: getRecord(taxNotesRecord, id),
-    })),
-  )
+  Promise.all(walletsOn(network).map(taxWalletOf))
 
 /** Each of these stays the same object until it changes. */
 const inputsOf = (network: NetworkId): unknown[] => [
   getPrices(network),
   ...walletsOn(network).flatMap(wallet => [
     wallet,
+    isIncomplete(wallet),
     useWalletViews.getState()[wallet.id],
     getLabels(wallet.id),
     getRecord(taxNotesRecord, wallet.id),

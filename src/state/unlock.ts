@@ -75,7 +75,7 @@ async function openProfile(grant: Grant): Promise<void> {
     records: await RecordStore.open(chunks, recordQueue, announceRecords),
     keychain: new ProfileKeychain(device, slot.keys),
   }
-  if ((await rows.get(FORMAT_ROW)) === null) {
+  if (Number(await rows.get(FORMAT_ROW)) < FORMAT) {
     await rows.set(FORMAT_ROW, String(FORMAT))
   }
   await recoverWallets(profile)

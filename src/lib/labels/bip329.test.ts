@@ -6,7 +6,12 @@ import { Ledger } from '../../../tools/practice/ledger'
 import { LedgerWallet } from '../../../tools/testing/ledger-wallet'
 import { hasShared, sharedPath } from '../../../tools/testing/shared-data'
 import { testAccount } from '../../../tools/testing/test-wallet'
-import { mergeLabels, parseLabelFile, writeLabelFile } from './bip329'
+import {
+  mergeLabels,
+  ownLinesLast,
+  parseLabelFile,
+  writeLabelFile,
+} from './bip329'
 import { countImport, describeCounts } from './import-counts'
 import { coinLabel, isFrozen, labelOf, txLabel, withLabel } from './labels'
 
@@ -50,6 +55,29 @@ test('counts what applies, what waits and what is broken', async () => {
   const file = await parseLabelFile(bytesOf(text))
   expect(describeCounts(await countImport(file, view, 'xpub'))).toBe(
     '1 applied, 1 kept for later, 1 skipped',
+  )
+})
+
+test("Sparrow's file, of every account and every reference, gives this wallet's labels", async () => {
+  const { txid, address, view } = await paidWallet()
+  const own = "wpkh([73c5da0a/84'/1'/0'])"
+  const other = 'wpkh([73c5da0a/84h/1h/1h])'
+  const time = '2025-01-23T11:40:35Z'
+  const file = await parseLabelFile(
+    bytesOf(
+      lines(
+        { height: 1, time, type: 'tx', ref: txid, label: 'In', origin: own },
+        { keypath: '/0/0', heights: [1], type: 'addr', ref: address },
+        { value: 50_000, type: 'output', ref: `${txid}:0`, origin: own },
+        { height: 1, time, type: 'tx', ref: txid, label: 'Out', origin: other },
+        { keypath: '/0/1', heights: [], type: 'addr', ref: 'bcrt1qunused' },
+      ),
+    ),
+  )
+  const labels = mergeLabels({}, ownLinesLast(file.entries, testAccount()))
+  expect(labels[`tx:${txid}`]).toMatchObject({ label: 'In', origin: own })
+  expect(describeCounts(await countImport(file, view, 'xpub'))).toBe(
+    '1 applied, 0 kept for later, 0 skipped',
   )
 })
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import type { Account } from '../bitcoin/account'
 import { AppError } from '../errors'
 import { refuseLargeFile } from '../files'
 import { breathe } from '../pacing'
@@ -86,6 +87,21 @@ export async function parseLabelFile(bytes: Uint8Array): Promise<LabelFile> {
 
 const tooManyLabels = () =>
   new AppError('too-many-labels', 'A wallet can hold at most 100,000 labels.')
+
+/**
+ * Sparrow writes all of its accounts into one file, and a payment between two of
+ * them has a line for each. Merged last, this account's line wins.
+ */
+export function ownLinesLast(entries: Label[], { origin }: Account): Label[] {
+  if (!origin) return entries
+  const own = `[${origin.fingerprint}${origin.path.slice(1)}]`
+  const isOwn = (entry: Label) =>
+    typeof entry.origin === 'string' &&
+    entry.origin.toLowerCase().replace(/'/g, 'h').includes(own)
+  const [others, owned]: [Label[], Label[]] = [[], []]
+  for (const entry of entries) (isOwn(entry) ? owned : others).push(entry)
+  return others.concat(owned)
+}
 
 /** Merges by type and reference. What is imported wins, unless it is empty. */
 export function mergeLabels(labels: Labels, entries: Label[]): Labels {

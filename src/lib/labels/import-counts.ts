@@ -1,8 +1,9 @@
 import { CHANGE, RECEIVE } from '../bitcoin/account'
 import { breathe } from '../pacing'
+import { each } from '../wallet/each'
 import type { WalletView } from '../wallet/view'
 import type { LabelFile } from './bip329'
-import type { Label } from './labels'
+import { type Label, labelKey } from './labels'
 
 export interface ImportCounts {
   applied: number
@@ -27,8 +28,13 @@ export async function countImport(
     ['tx', 'input', 'output'].includes(type)
       ? view.byTxid.has(ref.slice(0, 64))
       : addresses.has(ref) || ref === xpub
-  const applied = entries.filter(isKnown).length
-  return { applied, kept: entries.length - applied, skipped }
+  const [applied, kept] = [new Set<string>(), new Set<string>()]
+  await each(entries, entry => {
+    // Sparrow writes a line for every address and transaction, labelled or not.
+    if (!entry.label && entry.spendable === undefined) return
+    ;(isKnown(entry) ? applied : kept).add(labelKey(entry.type, entry.ref))
+  })
+  return { applied: applied.size, kept: kept.size, skipped }
 }
 
 export const describeCounts = ({ applied, kept, skipped }: ImportCounts) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import type { RecordKind } from '../storage/record-kind'
+import { each } from '../wallet/each'
 import type { Coin, WalletTx, WalletView } from '../wallet/view'
 
 export type LabelType = 'tx' | 'addr' | 'output' | 'input' | 'xpub' | 'pubkey'
@@ -63,6 +64,20 @@ export function txLabel(
   if (own || tx.direction !== 'in') return own
   const slot = tx.outputs.find(output => output.slot)?.slot
   return slot ? labelOf(labels, 'addr', view.addressOf(slot)) : ''
+}
+
+/** The label that each transaction shows, and no others. */
+export async function shownTxLabels(
+  labels: Labels,
+  view: WalletView,
+): Promise<Labels> {
+  const shown: Record<string, Label> = {}
+  await each(view.history, tx => {
+    const label = txLabel(labels, view, tx)
+    if (label)
+      shown[labelKey('tx', tx.txid)] = { type: 'tx', ref: tx.txid, label }
+  })
+  return shown
 }
 
 /** An empty text removes the label, and leaves a freeze as it is. */

@@ -17,4 +17,21 @@ export interface RecordKind<Value> {
   schema: ZodType<Value>
   /** The value before anything is stored. */
   empty: Value
+  /** Turns the JSON value of an earlier version into this version's. */
+  upgrade?(value: unknown, version: number): unknown
+}
+
+/** Undefined if the JSON value is damaged, or of a version that the kind cannot read. */
+export function readValue<Value>(
+  kind: RecordKind<Value>,
+  version: number,
+  json: unknown,
+): Value | undefined {
+  try {
+    if (version === kind.version) return kind.schema.parse(json)
+    if (version > kind.version || !kind.upgrade) return undefined
+    return kind.schema.parse(kind.upgrade(json, version))
+  } catch {
+    return undefined
+  }
 }

@@ -158,6 +158,25 @@ test.each([
   expect(rows.items.has(chunk)).toBe(true)
 })
 
+test('a later release upgrades a record once, and stores it at its next change', async () => {
+  await put(await open(), note, '', 'mine')
+  const upgrade = (value, version) => `${value} of ${version}`
+  const later = { ...note, version: 2, upgrade }
+  const store = await open()
+  expect(store.get(later)).toBe('mine of 1')
+  expect(store.damaged()).toEqual([])
+
+  await put(store, later, '', 'mine')
+  expect((await open()).get(later)).toBe('mine')
+})
+
+test('a record that an upgrade cannot read is reported', async () => {
+  await put(await open(), note, '', 'mine')
+  const store = await open()
+  expect(store.get({ ...note, version: 2, upgrade: old => old.a.b })).toBe('')
+  expect(store.damaged()).toMatchObject([{ kind: 'note' }])
+})
+
 test('a row cannot stand in for another', async () => {
   const store = await open()
   const [a] = await put(store, note, 'a', 'first')

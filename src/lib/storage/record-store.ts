@@ -1,3 +1,5 @@
+import { z } from 'zod'
+
 import { parseJson } from '../crypto/envelope'
 import { Cancelled } from '../errors'
 import { breathe } from '../pacing'
@@ -9,7 +11,7 @@ import {
   PendingEdit,
   type RecordEdit,
 } from './record-edit'
-import type { RecordKind } from './record-kind'
+import { type RecordKind, readValue } from './record-kind'
 
 /** Records up to this long are checked against their schema as they are written. */
 const CHECKED_LENGTH = 32 * 1024
@@ -133,8 +135,9 @@ export class RecordStore {
     if (held.text === undefined) {
       throw new Error(`The ${kind.name} record must be loaded first.`)
     }
-    const isKnown = held.entry.version === kind.version
-    const value = isKnown ? parseJson(held.text, kind.schema) : undefined
+    const { version } = held.entry
+    const json = parseJson(held.text, z.unknown())
+    const value = json === undefined ? json : readValue(kind, version, json)
     if (value === undefined) {
       // Records are read while screens draw, so the news has to wait.
       if (held.text !== null) void Promise.resolve().then(this.onChange)
@@ -194,7 +197,7 @@ export class RecordStore {
       return old
     }
     const text = JSON.stringify(value)
-    if (old?.text === text) return old
+    if (old?.text === text && old.entry.version === kind.version) return old
     if (text.length <= CHECKED_LENGTH) kind.schema.parse(JSON.parse(text))
     const { name, version, tier } = kind
     if (!this.hasPointer) {

@@ -8,9 +8,15 @@ export type Columns<Row> = [header: string, cell: (row: Row) => string][]
 const ROWS_AT_ONCE = 25
 const NEWLINE = '\r\n'
 
-/** A user's text. The apostrophe keeps a spreadsheet from running it as a formula. */
-export const asText = (text: string): string =>
-  /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/.test(text) ? `'${text}` : text
+/**
+ * A user's text. The apostrophe keeps a spreadsheet from running it as a formula.
+ * One that splits at semicolons or tabs ignores our quotes, so a cell may also
+ * begin inside the text.
+ */
+export function asText(text: string): string {
+  const inner = text.replace(/[;\t\r\n](?="*[=+\-@＝＋－＠])/g, "$&'")
+  return /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/.test(text) ? `'${inner}` : inner
+}
 
 /** RFC 4180. */
 export async function writeCsv<Row>(

@@ -121,13 +121,29 @@ describe('the standard file', () => {
     ).toEqual(['0.00697000'])
   })
 
-  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=HYPERLINK("a")\n=2'])(
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=HYPERLINK("a")\n2'])(
     'keeps the label %j as text',
     async label => {
       const books = new Books(label)
       books.receive('2024-01-10', label, 1000, { label })
       expect(await cells(books, ['Wallet', 'Label'])).toEqual([
         `'${label} '${label}`,
+      ])
+    },
+  )
+
+  test.each([';', '\t', '\n'])(
+    'no formula appears where a spreadsheet splits cells at %j',
+    async mark => {
+      const books = new Books('Daily')
+      const label = ['Shop', '=1+1', '"@SUM(A1)', 'thanks'].join(mark)
+      books.receive('2024-01-10', 'Daily', 1000, { label })
+      const [cell] = await cells(books, ['Label'])
+      expect(cell.split(mark)).toEqual([
+        'Shop',
+        "'=1+1",
+        `'"@SUM(A1)`,
+        'thanks',
       ])
     },
   )

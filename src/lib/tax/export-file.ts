@@ -31,7 +31,7 @@ async function csvOf(report: Report, onProgress: OnProgress): Promise<string> {
   }
 }
 
-function fileNameOf({ request, transactions }: Report): string {
+function fileNameOf({ request, transactions, isIncomplete }: Report): string {
   const { network, walletId, range, layout } = request
   const parts = [
     // Test coins must not pass for money, also once the file has left the app.
@@ -42,6 +42,7 @@ function fileNameOf({ request, transactions }: Report): string {
       : 'all-wallets',
     range.first === null ? '' : formatDay(range.first),
     range.last === null ? '' : `to-${formatDay(range.last)}`,
+    isIncomplete ? 'incomplete' : '',
   ]
   return `${parts.filter(Boolean).join('-')}.csv`
 }

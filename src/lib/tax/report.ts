@@ -54,6 +54,8 @@ export interface Report {
   gains: GainRow[]
   /** In the range, but not confirmed. */
   leftOut: { pending: number; dropped: number }
+  /** Of any of the owner's wallets: a gap in one turns another's transfer into a payment. */
+  isIncomplete: boolean
 }
 
 /** From 0 to 1. It may throw, to stop work that nobody waits for any more. */
@@ -135,5 +137,6 @@ export async function buildReport(
     }
 
   const leftOut = await countLeftOut(wallets.filter(isChosen), confirmed, range)
-  return { request, transactions, gains, leftOut }
+  const isIncomplete = wallets.some(wallet => wallet.isIncomplete)
+  return { request, transactions, gains, leftOut, isIncomplete }
 }

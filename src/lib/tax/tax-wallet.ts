@@ -10,6 +10,8 @@ export interface TaxWallet {
   name: string
   account: Account
   history: readonly WalletTx[]
+  /** No sync has been completed, so the history may lack anything. */
+  isIncomplete?: boolean
   labels: Labels
   notes: TaxNotes
 }

@@ -75,11 +75,13 @@ export class Attempts {
     return this.save({ newPins, delayMs, wipeTries: 0 })
   }
 
-  /** Whether this entry, made during a lock-out, may be tried as the wipe PIN. */
-  async takeWipeTry(): Promise<boolean> {
-    if (this.counts.wipeTries >= WIPE_TRIES) return false
-    await this.save({ wipeTries: this.counts.wipeTries + 1 })
-    return true
+  /** Whether an entry made during a lock-out may be tried as the wipe PIN. */
+  hasWipeTry(): boolean {
+    return this.counts.wipeTries < WIPE_TRIES
+  }
+
+  countWipeTry(): Promise<void> {
+    return this.save({ wipeTries: this.counts.wipeTries + 1 })
   }
 
   reset(): Promise<void> {

@@ -109,11 +109,13 @@ describe('wrong PINs', () => {
     expect(vault.waitMs()).toBe(30_000)
   })
 
-  test('a guess that cannot be counted is not checked', async () => {
-    jest.spyOn(device.keychain, 'set').mockRejectedValueOnce(new Error('full'))
-    const scrypt = jest.spyOn(device.crypto, 'scrypt')
+  test('a guess that cannot be counted opens nothing, but may wipe', async () => {
+    await setEmergency('wipe', WIPE)
+    jest.spyOn(device.keychain, 'set').mockRejectedValue(new Error('full'))
     await expect(vault.enter(MAIN)).rejects.toThrow('full')
-    expect(scrypt).not.toHaveBeenCalled()
+    await expect(vault.enter(WRONG)).rejects.toThrow('full')
+    await expect(vault.enter(WIPE, 'decoy')).rejects.toThrow('full')
+    expect(await enter(WIPE)).toBe('wipe')
   })
 
   test('guesses sent together are each counted', async () => {

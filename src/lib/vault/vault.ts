@@ -126,16 +126,23 @@ export class Vault {
     return this.queue(async () => {
       requirePin(pin)
       const mayWipe = inside !== 'decoy'
-      if (this.waitMs() > 0) {
-        if (mayWipe && (await this.attempts.takeWipeTry())) {
-          if ((await this.try(pin)).match?.role === 'wipe') return 'wipe'
-        }
+      const isLockedOut = this.waitMs() > 0
+      if (isLockedOut && !(mayWipe && this.attempts.hasWipeTry())) {
         throw lockedOut()
       }
-      const { pinKey, match } = await this.try(pin, () =>
-        this.attempts.countFailure(),
-      )
+      let refusal: unknown = isLockedOut ? lockedOut() : null
+      const { pinKey, match } = await this.try(pin, async () => {
+        try {
+          await (isLockedOut
+            ? this.attempts.countWipeTry()
+            : this.attempts.countFailure())
+        } catch (error) {
+          // On a full disk, too, an entry may wipe. It can do nothing else.
+          refusal ??= error
+        }
+      })
       if (match?.role === 'wipe' && mayWipe) return 'wipe'
+      if (refusal) throw refusal
       if (
         !match ||
         match.role === 'wipe' ||
