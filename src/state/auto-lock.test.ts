@@ -74,6 +74,25 @@ test('a picker or an NFC tap does not lock', async () => {
   expect(isLocked()).toBe(false)
 })
 
+test('a picker that is left open locks in the end', async () => {
+  await start({ idleSeconds: 60 })
+  const close = openPicker()
+  pass(599)
+  expect(isLocked()).toBe(false)
+  pass(1)
+  await close()
+  expect(isLocked()).toBe(true)
+})
+
+test('the idle time starts again when a picker closes', async () => {
+  await start({ idleSeconds: 60 })
+  const close = openPicker()
+  pass(120)
+  await close()
+  pass(50)
+  expect(isLocked()).toBe(false)
+})
+
 test('a phone put away with a picker open does lock', async () => {
   await start()
   const close = openPicker()

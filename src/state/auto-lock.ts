@@ -9,6 +9,8 @@ import { getRecord, updateRecords } from './records'
 import { currentProfile, lock, onUnlock } from './session'
 
 const WARNING_SECONDS = 15
+/** Touches in a picker never reach the app, so it gets a fixed time. */
+const SYSTEM_UI_SECONDS = 600
 
 export const usePresence = create(() => ({
   /** The app is out of sight or in the app switcher. */
@@ -30,10 +32,12 @@ function stopwatch(): () => number {
 }
 
 let secondsIdle = () => 0
+let wasInSystemUi = false
 let away: { seconds: () => number; isForSystemUi: boolean } | null = null
 
 export function noteActivity(): void {
   secondsIdle = stopwatch()
+  wasInSystemUi = false
   if (usePresence.getState().secondsToLock !== null) {
     usePresence.setState({ secondsToLock: null })
   }
@@ -41,13 +45,19 @@ export function noteActivity(): void {
 
 function lockIfDue(): void {
   const { idleSeconds, awaySeconds } = getRecord(autoLockRecord)
-  if (!currentProfile() || (!away && isSystemUiOpen())) return noteActivity()
+  if (!currentProfile()) return noteActivity()
   if (away) {
     // A picker excuses an absence, but not an endless one.
     const limit = away.isForSystemUi ? idleSeconds : awaySeconds
     if (away.seconds() >= limit) lock()
     return
   }
+  if (isSystemUiOpen()) {
+    wasInSystemUi = true
+    if (secondsIdle() >= SYSTEM_UI_SECONDS) lock()
+    return
+  }
+  if (wasInSystemUi) noteActivity()
   const left = Math.ceil(idleSeconds - secondsIdle())
   if (left <= 0) lock()
   else if (left <= WARNING_SECONDS)
