@@ -13,9 +13,12 @@ import {
 import { deviceBackupFolder } from './backup-folder'
 import { pickFolder } from './files'
 
-/** An Android provider may give an opaque id for a name, so that may be an archive too. */
+/**
+ * An Android provider may give an opaque id for a name, and iCloud adds its own
+ * extension to a file that is not downloaded: that one must count as unreadable.
+ */
 const mayBeArchive = ({ uri, size }: File) =>
-  (uri.endsWith(ARCHIVE_EXTENSION) || !/\.\w{1,8}$/.test(uri)) &&
+  (uri.includes(ARCHIVE_EXTENSION) || !/\.\w{1,8}$/.test(uri)) &&
   size <= MAX_ARCHIVE_BYTES
 
 function writeNewFile(folder: Directory, { name, content }: ArchiveFile): File {
@@ -42,6 +45,8 @@ const storeIn = (folder: () => Directory): BackupStore => ({
   },
   async list() {
     try {
+      // Android lists a folder whose grant was revoked as empty.
+      if (!folder().exists) throw folderLost()
       return folder()
         .list()
         .filter(entry => entry instanceof File && mayBeArchive(entry))

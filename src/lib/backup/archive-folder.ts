@@ -23,7 +23,7 @@ import { type Findings, NOTHING_FOUND, withEarlier } from './findings'
 
 /** The id of the key that a file's name tells, if it tells one. */
 export const keyIdInName = (id: string): string | undefined =>
-  /-([0-9a-f]{16})-[0-9a-f]{8}\.backup$/.exec(id)?.[1]
+  /-([0-9a-f]{16})-[0-9a-f]{8}\.backup/.exec(id)?.[1]
 
 const DAMAGE = ['not-an-archive', 'cut-archive', 'damaged-archive']
 

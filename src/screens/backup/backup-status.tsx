@@ -24,8 +24,8 @@ export function BackupStatus(props: BackupStatusProps) {
             tone="warning"
             title={`Last archive: ${archiveTime(lastGood.at)}`}
           >
-            It is on this device only, and goes with the app. Keep a copy
-            somewhere else.
+            It is on this device only, and goes with the app. After each backup,
+            save the file somewhere else.
           </Notice>
         ) : (
           <Notice
