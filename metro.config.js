@@ -33,8 +33,13 @@ resolver.resolveRequest = resolveRequest
 
 // A module loads when it is first used, so that the lock screen waits for no
 // curve, descriptor or price code.
+// That costs a call of `require` at each use of an import, which the inner
+// loops of these libraries cannot afford.
+const INNER_LOOPS =
+  /node_modules[\\/](@noble|@scure|bitcoinjs-lib|bip174|uint8array-tools|varuint-bitcoin|valibot|qrcode|cborg|jpeg-js)[\\/]/
+const blockList = new Proxy({}, { has: (_, path) => INNER_LOOPS.test(path) })
 transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 })
 
 module.exports = withNativeWind(config, {
