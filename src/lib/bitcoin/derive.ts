@@ -7,17 +7,13 @@ import { sha512 } from '@noble/hashes/sha2.js'
 import type { Account, AddressSlot, Branch } from './account'
 import { addressOfScript } from './address'
 import { publicNode } from './extended-key'
+import { publicGenerator } from './generator'
 import { scriptOfKey } from './script'
 
 const { Point } = secp256k1
 
-// A copy of the generator with a wider table of its own, built at first use.
-const generator = Point.fromAffine(Point.BASE.toAffine()).precompute(7)
-
-type CurvePoint = typeof generator
-
 interface PublicNode {
-  point: CurvePoint
+  point: typeof publicGenerator
   publicKey: Uint8Array
   chainCode: Uint8Array
 }
@@ -35,7 +31,7 @@ function children(parent: PublicNode, indexes: number[]): PublicNode[] {
     return keyed.clone().update(suffix).digest()
   })
   const points = digests.map(digest =>
-    generator
+    publicGenerator
       .multiplyUnsafe(bytesToNumberBE(digest.subarray(0, 32)))
       .add(parent.point),
   )

@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js'
 import { HDKey } from '@scure/bip32'
 
+import './generator'
 import type { CryptoSuite } from '../crypto/suite'
 import { type Account, type AddressType, standardPath } from './account'
 import { NETWORKS, type NetworkId } from './network'

@@ -1,5 +1,6 @@
 import type { Account, Branch } from '../bitcoin/account'
 import { deriveAddresses } from '../bitcoin/derive'
+import { expectAddresses } from '../bitcoin/generator'
 import type { WatchedAddress } from '../chain/client'
 import type { Facts } from './facts'
 import { createLimit } from './limit'
@@ -10,13 +11,17 @@ const BATCH = 5
 const inTurn = createLimit(1)
 
 /** Up to `count` addresses from `start` on: as many as fit between two breaths. */
-export const deriveSome = (
+export function deriveSome(
   account: Account,
   branch: Branch,
   start: number,
   count: number,
-): Promise<WatchedAddress[]> =>
-  inTurn(() => deriveAddresses(account, branch, start, Math.min(count, BATCH)))
+): Promise<WatchedAddress[]> {
+  expectAddresses(count)
+  return inTurn(() =>
+    deriveAddresses(account, branch, start, Math.min(count, BATCH)),
+  )
+}
 
 /** Adds an address to the facts, unless other work got to its index first. */
 export function adopt(

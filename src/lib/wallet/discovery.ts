@@ -1,6 +1,7 @@
 import type { HDKey } from '@scure/bip32'
 
 import { type Account, ADDRESS_TYPE_IDS } from '../bitcoin/account'
+import { expectAddresses } from '../bitcoin/generator'
 import { accountOf } from '../bitcoin/master-key'
 import type { NetworkId } from '../bitcoin/network'
 import { breathe } from '../pacing'
@@ -73,6 +74,7 @@ export async function discover(
   }
 
   const open = scans.filter(scan => !scan.isComplete)
+  expectAddresses(open.length * 2 * DEFAULT_GAP_LIMIT)
   if (client.pushes) await Promise.all(open.map(run))
   else {
     // Requests are scarce here, so the likeliest account gets them first.

@@ -35,6 +35,28 @@ export const ORDERS = ['newest', 'oldest', 'largest', 'smallest'] as const
 
 export type Order = (typeof ORDERS)[number]
 
+/**
+ * Smallest number first, and equals in their old order. On Hermes, calling a
+ * comparator costs far more than grouping and sorting the bare numbers.
+ */
+export function sortedBy<Item>(
+  items: readonly Item[],
+  numberOf: (item: Item) => number,
+): Item[] {
+  const groups = new Map<number, Item[]>()
+  for (const item of items) {
+    const number = numberOf(item)
+    const group = groups.get(number)
+    if (group) group.push(item)
+    else groups.set(number, [item])
+  }
+  const sorted: Item[] = []
+  for (const number of new Float64Array([...groups.keys()]).sort()) {
+    for (const item of groups.get(number)!) sorted.push(item)
+  }
+  return sorted
+}
+
 /** `newestFirst` in the chosen order. */
 export function inOrder<Item>(
   newestFirst: readonly Item[],
@@ -44,5 +66,5 @@ export function inOrder<Item>(
   if (order === 'newest') return newestFirst
   if (order === 'oldest') return [...newestFirst].reverse()
   const sign = order === 'largest' ? -1 : 1
-  return [...newestFirst].sort((a, b) => sign * (satsOf(a) - satsOf(b)))
+  return sortedBy(newestFirst, item => sign * satsOf(item))
 }
