@@ -1,3 +1,4 @@
+import { StandIn } from '../tools/signer/stand-in'
 import { expect, test } from './support/fixtures'
 import { confirmPin } from './support/lock-steps'
 import {
@@ -6,11 +7,18 @@ import {
   openReview,
   PAYEE,
   PAYEE_SCRIPT,
+  prepareDraft,
   sendPayment,
   setFeeRate,
   signAndSend,
   typeAmount,
 } from './support/send-steps'
+import {
+  broadcast,
+  copyPsbt,
+  importStandIn,
+  pasteReply,
+} from './support/signer-steps'
 import { createWallet } from './support/setup-steps'
 import { shoot } from './support/shoot'
 import {
@@ -258,4 +266,62 @@ test('a stuck receipt gets a child, and a dropped payment is sent again', async 
   await shoot(page, 'send-again')
   await signAndSend(page)
   expect(paid(practice)).toBe(40_000)
+})
+
+test('a watch-only payment of everything is sped up through Sign Hub, once the smaller amount is agreed', async ({
+  page,
+  practice,
+}) => {
+  const signer = new StandIn()
+  const signThere = async () => {
+    await pasteReply(page, signer.sign(await copyPsbt(page), 'signatures'))
+    await broadcast(page)
+  }
+  await importStandIn(page, signer)
+  await fund(page, practice, 100_000)
+  await prepareDraft(page, { sats: 'max', rate: 2, note: 'Rent' })
+  await signThere()
+  await button(page, 'View transaction').click()
+  await button(page, 'Speed up').click()
+  await setFeeRate(page, 8)
+  const consent = page.getByRole('checkbox', { name: /0\.00000660 BTC less/ })
+  await expect(consent).toBeVisible()
+  await expect(button(page, 'Continue to signer')).toBeDisabled()
+  await shoot(page, 'send-shortfall')
+  await consent.click()
+  await button(page, 'Continue to signer').click()
+  await signThere()
+  expect([paid(practice), pendingFees(practice)]).toEqual([99_120, [880]])
+  await button(page, 'View transaction').click()
+  await expect(page.getByRole('textbox', { name: /Note/ })).toHaveValue('Rent')
+})
+
+test('leaving Send asks first, and a discarded payment is not forgotten', async ({
+  page,
+  practice,
+}) => {
+  await importStandIn(page, new StandIn())
+  await fund(page, practice, 100_000)
+  await prepareDraft(page, { sats: 40_000 })
+  await copyPsbt(page)
+  await button(page, 'Discard payment').click()
+  await button(page, 'Discard').click()
+  await beginSend(page)
+  await expect(shown(page, /was discarded, but a signed copy/)).toBeVisible()
+  await button(page, 'Replace it').click()
+  await expect(amountField(page)).toHaveValue('0.0004')
+
+  await button(page, 'Back').click()
+  const address = page.getByRole('textbox', { name: 'Recipient address' })
+  await expect(address).toBeVisible()
+  await button(page, 'Back').click()
+  await shoot(page, 'send-leave')
+  await button(page, 'Keep editing').click()
+  await expect(address).toHaveValue(PAYEE)
+  await button(page, 'Back').click()
+  await button(page, 'Leave').click()
+  await expectBalance(page, 100_000)
+  await button(page, 'Send').click()
+  await button(page, 'Back').click()
+  await expectBalance(page, 100_000)
 })

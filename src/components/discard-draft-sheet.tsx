@@ -1,22 +1,21 @@
 import { useAction } from '@src/hooks/use-action'
-import type { Draft } from '@src/lib/spend/draft'
+import type { OpenDraft } from '@src/lib/spend/draft'
 
 import { ConfirmSheet } from './kit/confirm-sheet'
 
 const OUT_THERE =
-  'To be sure that it is never paid twice, send to the same address again and choose to replace it.'
+  'If you pay the same address again, choose to replace it, so that only one of the two can be paid.'
 
-const CONSEQUENCES: Record<Draft['state'], string> = {
+const CONSEQUENCES: Record<OpenDraft['state'], string> = {
   draft: 'Its coins become free to spend again.',
   awaiting_signature: `Its coins become free to spend again. If a signer has already signed it, that copy could still be broadcast. ${OUT_THERE}`,
   signed: `Its coins become free to spend again. It is already signed, so any copy that you exported could still be broadcast. ${OUT_THERE}`,
   failed: `It may have reached the network despite the error, and discarding does not call it back. ${OUT_THERE}`,
-  broadcast: 'It has been sent. Discarding does not call it back.',
 }
 
 interface DiscardDraftSheetProps {
   /** Null while the sheet is closed. */
-  draft: Draft | null
+  draft: OpenDraft | null
   onDiscard: (draftId: string) => unknown
   onClose: () => void
 }

@@ -49,7 +49,7 @@ export function DraftList({
   onOpen,
   onDiscard,
 }: DraftListProps) {
-  const [doomed, setDoomed] = useState<Draft | null>(null)
+  const [doomed, setDoomed] = useState<OpenDraft | null>(null)
   if (drafts.length === 0) return null
   return (
     <View className="gap-2">

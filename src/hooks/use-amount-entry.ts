@@ -122,6 +122,7 @@ export function useAmountEntry(network: NetworkId) {
     pasted,
     paste: paste.run,
     setSats,
+    clear: () => enter('', entry.unit),
     setUnit,
     /** `shown` is what the field held, which for Max is not `text`. */
     edit(text: string, shown: string) {

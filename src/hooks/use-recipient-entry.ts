@@ -1,5 +1,5 @@
 import { useForm, useStore } from '@tanstack/react-form'
-import { useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 
 import { parseAddress } from '@src/lib/bitcoin/address'
 import { describeError } from '@src/lib/errors'
@@ -15,16 +15,18 @@ import { readClipboard } from '@src/platform/clipboard'
 import { findOwnAddress } from '@src/state/wallet-views'
 
 import { useAction } from './use-action'
+import type { AmountEntry } from './use-amount-entry'
 import { useOutcome } from './use-outcome'
 
-/** Who is paid, and the note. `onAmount` gets the amount that a payment link asks for. */
+/** Who is paid, and the note. A payment link also sets the amount. */
 export function useRecipientEntry(
   { id, account: { network } }: Wallet,
-  onAmount: (sats: number) => void,
+  amount: Pick<AmountEntry, 'setSats' | 'clear'>,
 ) {
   const form = useForm({ defaultValues: { address: '', label: '' } })
   const values = useStore(form.store, state => state.values)
   const [linkError, setLinkError] = useState<string | null>(null)
+  const linked = useRef<{ sats?: number; note?: string }>({})
   const { value: parsed, error } = useMemo(
     () => readField(addressField(network), values.address),
     [network, values.address],
@@ -47,9 +49,13 @@ export function useRecipientEntry(
   function takeRequest({ address, sats, label, message }: PaymentRequest) {
     setLinkError(null)
     form.setFieldValue('address', address)
-    const note = label || message
+    // What one link asked for must not pass to the next recipient.
+    if (linked.current.sats) amount.clear()
+    if (linked.current.note === form.getFieldValue('label')) setLabel('')
+    const note = (label || message)?.slice(0, MAX_TYPED_LABEL)
+    linked.current = { sats, note }
     if (note) setLabel(note)
-    if (sats) onAmount(sats)
+    if (sats) amount.setSats(sats)
   }
 
   function setAddress(text: string) {

@@ -3,7 +3,11 @@ import { useMemo, useState } from 'react'
 import { labelOf } from '@src/lib/labels/labels'
 import { draftsRecord, isOpen } from '@src/lib/spend/draft'
 import { foreignFeeOf } from '@src/lib/spend/foreign-fee'
-import { lowestRescueRate, planRescue } from '@src/lib/spend/rescue'
+import {
+  lowestRescueRate,
+  planRescue,
+  shortfallOf,
+} from '@src/lib/spend/rescue'
 import type { RescueAction } from '@src/lib/spend/rescue-actions'
 import { txidOfOutpoint } from '@src/lib/spend/spend'
 import { replacementWarnings, spendWarnings } from '@src/lib/spend/warnings'
@@ -66,10 +70,10 @@ export function useRescue(wallet: Wallet, tx: WalletTx, action: RescueAction) {
         supersedes,
       }
       const warnings = [
-        ...(isChild ? [] : replacementWarnings(context.funds, spend, tx)),
+        ...(isChild ? [] : replacementWarnings(context.funds, tx)),
         ...spendWarnings(context.funds, spend),
       ]
-      return { proposal, warnings }
+      return { proposal, warnings, shortfall: shortfallOf(spend, tx) }
     }
   }, [
     context,

@@ -11,6 +11,7 @@ import { getLabels } from '@src/state/labels'
 import type { Proposal } from '@src/state/spending'
 
 import { useAmountEntry } from './use-amount-entry'
+import { useCommit } from './use-commit'
 import { useFeeChoice } from './use-fee-choice'
 import { useOutcome } from './use-outcome'
 import { useRecipientEntry } from './use-recipient-entry'
@@ -20,10 +21,16 @@ import { useSpendContext } from './use-spend-context'
 export function useNewSendFlow(wallet: Wallet) {
   const { network } = wallet.account
   const amount = useAmountEntry(network)
-  const to = useRecipientEntry(wallet, amount.setSats)
+  const to = useRecipientEntry(wallet, amount)
   const fee = useFeeChoice(network, 'normal', MIN_FEE_RATE)
   const [chosen, setChosen] = useState<Outpoint[]>([])
-  const [retry, setRetry] = useState<EarlierTry | null>(null)
+  // Shared, so that going back from Review cannot start a second send beside a slow one.
+  const commit = useCommit(wallet)
+  const [answer, setAnswer] = useState<{
+    to: string
+    retry: EarlierTry | null
+  }>()
+  const retry = answer?.to === to.address ? answer.retry : null
   const supersedes = useMemo(
     () => (retry?.draftId ? [retry.draftId] : []),
     [retry],
@@ -72,6 +79,7 @@ export function useNewSendFlow(wallet: Wallet) {
     addressWarnings,
     preview,
     reviewed,
+    commit,
     findEarlierTry: () =>
       context && recipient
         ? earlierTryTo(
@@ -82,7 +90,7 @@ export function useNewSendFlow(wallet: Wallet) {
           )
         : null,
     setRetry(earlier: EarlierTry | null) {
-      setRetry(earlier)
+      setAnswer({ to: to.address, retry: earlier })
       if (earlier && !amount.text && !amount.isMax) amount.setSats(earlier.sats)
       if (earlier && !to.label) to.setLabel(earlier.label)
     },
@@ -90,6 +98,7 @@ export function useNewSendFlow(wallet: Wallet) {
     async review(): Promise<boolean> {
       if (!plan) return false
       const { spend, warnings } = await plan()
+      commit.clearError()
       setReviewed({
         proposal: {
           spend,

@@ -3,16 +3,16 @@ import { hex } from '@scure/base'
 import { isChainError } from '@src/lib/chain/failures'
 import { AppError, Cancelled, describeError } from '@src/lib/errors'
 import { standingsOf } from '@src/lib/spend/draft'
+import { notStuck } from '@src/lib/spend/rescue-actions'
 
 import { chainClient } from './connection'
 import {
   changeDraft,
   findDraft,
-  markSent,
   outdatedDraft,
   requireOpenDraft,
-  settleDrafts,
 } from './drafts'
+import { markSent, settleDrafts } from './outcomes'
 import { watchSession } from './session'
 import { getWalletView, recordBroadcast } from './wallet-views'
 import { requireWallet } from './wallets'
@@ -74,7 +74,9 @@ export async function broadcastDraft(
 export async function rebroadcast(walletId: string, txid: string) {
   const { network } = requireWallet(walletId).account
   const isUnlocked = watchSession()
-  const raw = (await getWalletView(walletId)).rawTransaction(txid)
+  const view = await getWalletView(walletId)
+  if (view.byTxid.get(txid)?.status.state !== 'dropped') throw notStuck()
+  const raw = view.rawTransaction(txid)
   if (!raw || !isUnlocked()) throw new Cancelled()
   await chainClient(network).broadcast(raw)
   if (isUnlocked()) await recordBroadcast(walletId, raw)

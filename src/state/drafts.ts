@@ -1,34 +1,29 @@
 import { hex } from '@scure/base'
 
 import { AppError, Cancelled } from '@src/lib/errors'
-import { labelsRecord } from '@src/lib/labels/labels'
 import { breathe } from '@src/lib/pacing'
 import {
   type Draft,
   draftsRecord,
   isOpen,
   type OpenDraft,
-  standingsOf,
+  withDiscarded,
 } from '@src/lib/spend/draft'
-import { withDraftLabels } from '@src/lib/spend/draft-labels'
 import { type ExportOptions, psbtForSigner } from '@src/lib/spend/psbt'
 import { mergeReply, replyMatcher } from '@src/lib/spend/reply'
-import type { WalletView } from '@src/lib/wallet/view'
 import { cryptoSuite } from '@src/platform/crypto'
 
 import { getRecord, updateRecords } from './records'
 import { watchSession } from './session'
-import { getWalletView } from './wallet-views'
 import { getWallets, requireWallet } from './wallets'
-
-/** Sent drafts are kept only so that their last screen can still be shown. */
-const SENT_KEPT = 3
 
 export const getDrafts = (walletId: string): Draft[] =>
   getRecord(draftsRecord, walletId)
 
 export const findDraft = (walletId: string, draftId: string) =>
-  getDrafts(walletId).find(({ id }) => id === draftId)
+  getDrafts(walletId).find(
+    ({ id, state }) => id === draftId && state !== 'discarded',
+  )
 
 export function requireOpenDraft(walletId: string, draftId: string): OpenDraft {
   const draft = findDraft(walletId, draftId)
@@ -64,8 +59,8 @@ export const changeDraft = (
 export const discardDraft = (walletId: string, draftId: string) =>
   updateRecords(edit => {
     const drafts = edit.get(draftsRecord, walletId)
-    const others = drafts.filter(({ id }) => id !== draftId)
-    if (others.length < drafts.length) edit.set(draftsRecord, walletId, others)
+    if (!drafts.some(({ id }) => id === draftId)) return
+    edit.set(draftsRecord, walletId, withDiscarded(drafts, [draftId]))
   })
 
 /** The binary PSBT for a signer. The draft is stored as exported before it leaves. */
@@ -117,38 +112,4 @@ export async function findDraftForReply(
     }
   }
   return null
-}
-
-/** Stores, in one edit, that a draft went out and the labels that go with it. */
-export const markSent = (
-  walletId: string,
-  draftId: string,
-  txid: string,
-  view: WalletView,
-): Promise<void> =>
-  updateRecords(edit => {
-    const drafts = edit.get(draftsRecord, walletId)
-    const draft = drafts.find(({ id }) => id === draftId)
-    if (!draft || !isOpen(draft)) return
-    const { id, createdAt, purpose, label, replaces, spend } = draft
-    const sent = { id, createdAt, purpose, label, replaces, spend, txid }
-    edit.set(draftsRecord, walletId, [
-      ...drafts.filter(other => !isOpen(other)).slice(1 - SENT_KEPT),
-      { ...sent, state: 'broadcast' },
-      ...drafts.filter(other => isOpen(other) && other !== draft),
-    ])
-    const labels = edit.get(labelsRecord, walletId)
-    const next = withDraftLabels(labels, draft, txid, view)
-    if (next !== labels) edit.set(labelsRecord, walletId, next)
-  })
-
-/** Closes the drafts that the chain has: sent by other software, or despite an error. */
-export async function settleDrafts(walletId: string): Promise<void> {
-  const drafts = getDrafts(walletId).filter(isOpen)
-  if (drafts.length === 0) return
-  const view = await getWalletView(walletId)
-  for (const [at, standing] of standingsOf(drafts, view).entries()) {
-    if (standing.kind !== 'sent') continue
-    await markSent(walletId, drafts[at]!.id, standing.txid, view)
-  }
 }

@@ -31,9 +31,9 @@ import {
   findDraft,
   findDraftForReply,
   getDrafts,
-  settleDrafts,
 } from './drafts'
 import { getLabels, setFrozen } from './labels'
+import { settleDrafts } from './outcomes'
 import { commitSpend, spendContextOf } from './spending'
 import { syncWallet } from './wallet-sync'
 import { getWalletView } from './wallet-views'
@@ -152,6 +152,7 @@ describe('a hot wallet', () => {
     ledger.evict(txid)
     await syncWallet(id)
     expect(await earlierTry()).toEqual({
+      kind: 'dropped',
       draftId: null,
       txid,
       sats: 40_000,
@@ -207,7 +208,10 @@ describe('a watch-only wallet', () => {
   test('a draft and its replacement can never both be paid', async () => {
     const old = await signElsewhere(await pay(40_000))
     const draftId = await pay(150_000, await earlierTry())
-    expect(getDrafts(id)).toHaveLength(1)
+    expect(getDrafts(id).map(({ state }) => state)).toEqual([
+      'discarded',
+      'draft',
+    ])
     await send(draftId)
     ledger.mine()
     old.finalize()

@@ -9,11 +9,11 @@ import type { SpendContext } from '@src/lib/spend/compose'
 import {
   type Draft,
   draftsRecord,
-  isOpen,
   type OpenDraft,
   outpointsOf,
   reservingDrafts,
   standingsOf,
+  withDiscarded,
 } from '@src/lib/spend/draft'
 import { fundsOf } from '@src/lib/spend/funds'
 import { signWithMaster } from '@src/lib/spend/hot-sign'
@@ -87,9 +87,7 @@ async function saveDraft(
   if (change) await revealAddress(walletId, change)
   await updateRecords(edit => {
     requireWallet(walletId)
-    const others = edit
-      .get(draftsRecord, walletId)
-      .filter(other => !isOpen(other) || !supersedes.includes(other.id))
+    const others = withDiscarded(edit.get(draftsRecord, walletId), supersedes)
     const reserved = outpointsOf(reservingDrafts(others, view))
     if (
       standingsOf([draft], view)[0]!.kind !== 'open' ||

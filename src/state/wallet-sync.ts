@@ -4,6 +4,7 @@ import type { ChainClient, ChainEvent, ChainTip } from '@src/lib/chain/client'
 
 import { chainClient, onConnectionChange } from './connection'
 import { openWallet } from './open-wallets'
+import { followOutcomes } from './outcomes'
 import { onLock } from './session'
 import { SyncRunner } from './sync-runner'
 import { revealAddress } from './wallet-views'
@@ -119,6 +120,7 @@ function refreshAll(): void {
 export function startSync(): void {
   if (stopListening.length > 0) return
   stopListening = [
+    followOutcomes(),
     onConnectionChange(refreshAll),
     onWalletAdded(({ id, account }) => {
       follow(account.network)

@@ -42,7 +42,7 @@ const REJECTIONS: [reason: RegExp, message: string][] = [
   ],
   [
     /missingorspent|missing.inputs/i,
-    'A coin in this payment is already spent or no longer exists. Refresh the wallet and make the payment again.',
+    'A coin in this payment is already spent or no longer exists. Check the wallet’s transactions before you pay again.',
   ],
   [
     /txn-mempool-conflict|replacement-adds-unconfirmed|spends-conflicting|too many potential/i,

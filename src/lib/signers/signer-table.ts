@@ -27,7 +27,7 @@ export interface Signer {
   maxPsbtBytes: Partial<Record<Transport, number>>
   /** Where the device shows its master fingerprint. Null where unknown. */
   fingerprintMenu: string | null
-  /** Where it lists its receive addresses. Null where unknown. */
+  /** Where it lists its receive addresses. Null where unknown, or without a list. */
   addressMenu: string | null
 }
 
@@ -134,7 +134,7 @@ export const SIGNERS: Record<SignerId, Signer> = {
     },
     qr: { encodings: ['ur', 'bbqr', 'pmofn'], density: 'low', speed: 'normal' },
     maxPsbtBytes: {},
-    fingerprintMenu: 'Wallet',
+    fingerprintMenu: 'The top of the screen',
     addressMenu: 'Address › List Addresses',
   },
   jade: {
@@ -163,7 +163,7 @@ export const SIGNERS: Record<SignerId, Signer> = {
     qr: { encodings: ['ur'], density: 'low', speed: 'normal' },
     maxPsbtBytes: {},
     fingerprintMenu: 'The home screen',
-    addressMenu: 'Options › Wallet › Address Explorer',
+    addressMenu: null,
   },
   seedsigner: {
     name: 'SeedSigner',
@@ -214,8 +214,8 @@ export const SIGNERS: Record<SignerId, Signer> = {
       maxFrames: 128,
     },
     maxPsbtBytes: { qr: 24 * 1024 },
-    fingerprintMenu: 'Manage Account › Account Details',
-    addressMenu: 'Manage Account › Explore Addresses',
+    fingerprintMenu: 'Settings › Device › About',
+    addressMenu: 'Account Tools › Explore Addresses',
   },
   other: {
     name: 'Other signer',

@@ -33,10 +33,12 @@ const draftSchema = z.discriminatedUnion('state', [
     failure: z.string(),
   }),
   z.object({ ...common, state: z.literal('broadcast'), txid: z.string() }),
+  // Hidden, and reserves nothing. A signed copy of it could still be broadcast.
+  z.object({ ...common, state: z.literal('discarded') }),
 ])
 
 export type Draft = z.infer<typeof draftSchema>
-export type OpenDraft = Exclude<Draft, { state: 'broadcast' }>
+export type OpenDraft = Exclude<Draft, { state: 'broadcast' | 'discarded' }>
 export type DraftPurpose = Draft['purpose']
 
 /** Scoped by wallet id. */
@@ -48,8 +50,22 @@ export const draftsRecord: RecordKind<Draft[]> = {
   empty: [],
 }
 
+export const isSent = (draft: Draft): boolean => draft.state === 'broadcast'
+
 export const isOpen = (draft: Draft): draft is OpenDraft =>
-  draft.state !== 'broadcast'
+  !isSent(draft) && draft.state !== 'discarded'
+
+/** One that a signer or a server may have seen is remembered, so that it is not paid twice. */
+export const withDiscarded = (
+  drafts: readonly Draft[],
+  ids: readonly string[],
+): Draft[] =>
+  drafts.flatMap((draft): Draft[] => {
+    if (!isOpen(draft) || !ids.includes(draft.id)) return [draft]
+    const { id, createdAt, purpose, label, replaces, spend, state } = draft
+    const kept = { id, createdAt, purpose, label, replaces, spend }
+    return state === 'draft' ? [] : [{ ...kept, state: 'discarded' }]
+  })
 
 const isLive = ({ status }: WalletTx): boolean =>
   status.state === 'pending' || status.state === 'confirmed'
@@ -77,7 +93,7 @@ const carriesOut = (tx: WalletTx, { inputs, outputs }: Spend) =>
  * nothing, since the cache may be being rebuilt.
  */
 export function standingsOf(
-  drafts: readonly OpenDraft[],
+  drafts: readonly Draft[],
   view: WalletView,
 ): DraftStanding[] {
   if (drafts.length === 0) return []

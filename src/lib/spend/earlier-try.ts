@@ -1,11 +1,12 @@
 import { labelOf, type Labels } from '../labels/labels'
 import type { Outpoint, WalletView } from '../wallet/view'
-import { type Draft, reservingDrafts } from './draft'
+import { type Draft, reservingDrafts, standingsOf } from './draft'
 import { returnedCoins } from './rescue-actions'
 import { paymentsOf } from './spend'
 
 /** A payment that is not on its way, but could still be made. */
 export interface EarlierTry {
+  kind: 'unsent' | 'discarded' | 'dropped'
   /** Null for a transaction that the server has dropped. */
   draftId: string | null
   /** Of that transaction. */
@@ -15,20 +16,38 @@ export interface EarlierTry {
   outpoints: Outpoint[]
 }
 
+function discardedButPayable(drafts: readonly Draft[], view: WalletView) {
+  const discarded = drafts.filter(({ state }) => state === 'discarded')
+  const standings = standingsOf(discarded, view)
+  return discarded.filter((_, at) => standings[at]!.kind === 'open').reverse()
+}
+
 export function earlierTryTo(
   script: string,
   drafts: readonly Draft[],
   view: WalletView,
   labels: Labels,
 ): EarlierTry | null {
-  for (const { id, spend, label, replaces } of reservingDrafts(drafts, view)) {
+  for (const { id, state, spend, label, replaces } of [
+    ...reservingDrafts(drafts, view),
+    ...discardedButPayable(drafts, view),
+  ]) {
     const payment = paymentsOf(spend).find(output => output.script === script)
     // The coins of a pending transaction are not free to be spent another way.
     const isPending =
       view.byTxid.get(replaces ?? '')?.status.state === 'pending'
     if (!payment || isPending) continue
-    const outpoints = spend.inputs.map(input => input.outpoint)
-    return { draftId: id, txid: replaces, sats: payment.sats, label, outpoints }
+    // One shared coin is enough to make the two conflict.
+    const outpoints = returnedCoins(view, spend).map(coin => coin.outpoint)
+    if (outpoints.length === 0) continue
+    return {
+      kind: state === 'discarded' ? 'discarded' : 'unsent',
+      draftId: id,
+      txid: replaces,
+      sats: payment.sats,
+      label,
+      outpoints,
+    }
   }
   for (const tx of view.history) {
     if (tx.status.state !== 'dropped' || tx.direction !== 'out') continue
@@ -36,6 +55,7 @@ export function earlierTryTo(
     const coins = payment ? returnedCoins(view, tx) : []
     if (!payment || coins.length === 0) continue
     return {
+      kind: 'dropped',
       draftId: null,
       txid: tx.txid,
       sats: payment.sats,

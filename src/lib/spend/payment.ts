@@ -41,6 +41,16 @@ export function checkDust(sats: number): number {
   )
 }
 
+function checkRetried({ view }: Funds, retried: Set<Outpoint>): void {
+  if (retried.size === 0) return
+  const left = view.coins.filter(coin => retried.has(coin.outpoint))
+  if (left.length === retried.size) return
+  throw new AppError(
+    'coin-gone',
+    'The coins of the earlier payment have been spent, so it may have gone through. Check the wallet’s transactions before you pay again.',
+  )
+}
+
 function coinsNamed({ view, held }: Funds, outpoints: Set<Outpoint>): Coin[] {
   const coins = view.coins.filter(coin => outpoints.has(coin.outpoint))
   if (coins.length < outpoints.size) {
@@ -63,6 +73,7 @@ export async function planPayment(
 ): Promise<Spend> {
   const { funds, addressType } = context
   const pricing = { rate: checkFeeRate(rate) }
+  checkRetried(funds, new Set(retried))
   const named = new Set([...chosen, ...retried])
   const required = coinsNamed(funds, named)
   const others =

@@ -1,4 +1,5 @@
-import type { Coin, WalletTx, WalletView } from '../wallet/view'
+import { AppError } from '../errors'
+import type { Coin, Outpoint, WalletTx, WalletView } from '../wallet/view'
 import { withDescendants } from './unconfirmed'
 
 export const RESCUE_ACTIONS = [
@@ -17,11 +18,20 @@ export const RESCUE_TITLES: Record<RescueAction, string> = {
   cancel: 'Cancel payment',
 }
 
+export const notStuck = (): AppError =>
+  new AppError(
+    'not-stuck',
+    'This transaction has confirmed or changed, so there is nothing to do.',
+  )
+
 /** BIP125 lets one replacement evict no more than this many. */
 const MAX_REPLACED = 100
 
-/** The coins of a dropped transaction that have come back to the wallet. */
-export function returnedCoins(view: WalletView, tx: WalletTx): Coin[] {
+/** The coins of a dropped or unsent transaction that the wallet holds. */
+export function returnedCoins(
+  view: WalletView,
+  tx: { inputs: readonly { outpoint: Outpoint }[] },
+): Coin[] {
   const outpoints = new Set(tx.inputs.map(input => input.outpoint))
   return view.coins.filter(coin => outpoints.has(coin.outpoint))
 }

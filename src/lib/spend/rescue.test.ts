@@ -4,10 +4,14 @@ import {
 } from '../../../tools/testing/spending-wallet'
 import { ADDRESS_TYPE_IDS } from '../bitcoin/account'
 import { standingsOf } from './draft'
-import { lowestRescueRate } from './rescue'
+import { lowestRescueRate, shortfallOf } from './rescue'
 import { rescueActions } from './rescue-actions'
 import { amountOf, changeOf, paymentsOf } from './spend'
-import { replacementWarnings } from './warnings'
+import {
+  recipientWarnings,
+  replacementWarnings,
+  spendWarnings,
+} from './warnings'
 
 let wallet
 beforeEach(() => {
@@ -22,9 +26,9 @@ async function actionsFor(txid) {
   return rescueActions(view, view.byTxid.get(txid))
 }
 
-async function warningsOf(spend, txid) {
+async function warningsOf(txid) {
   const { funds } = await wallet.context()
-  return replacementWarnings(funds, spend, funds.view.byTxid.get(txid)).join()
+  return replacementWarnings(funds, funds.view.byTxid.get(txid)).join()
 }
 
 test.each(ADDRESS_TYPE_IDS)(
@@ -81,12 +85,13 @@ test('adds only confirmed coins that are not frozen', async () => {
   await wallet.send(faster)
 })
 
-test('a payment of everything gives up the extra fee, and says so', async () => {
+test('a payment of everything gives up the extra fee', async () => {
   wallet.receive(50_000)
   const txid = await pay('max')
   const faster = await wallet.planRescue('speed-up', txid, 10)
   expect(amountOf(faster)).toBe(50_000 - 1100)
-  expect(await warningsOf(faster, txid)).toMatch(/recipient gets/)
+  const tx = (await wallet.view()).byTxid.get(txid)
+  expect(shortfallOf(faster, tx)).toBe(1100 - 220)
   await wallet.send(faster)
 })
 
@@ -96,7 +101,7 @@ test('repays the fees of later payments that it evicts, and says so', async () =
   await pay(20_000, { rate: 30 })
   const faster = await wallet.planRescue('speed-up', txid, 4)
   expect(faster.feeSats).toBe(141 * (2 + 30 + 1))
-  expect(await warningsOf(faster, txid)).toMatch(/cancels a later payment/)
+  expect(await warningsOf(txid)).toMatch(/cancels a later payment/)
   await wallet.send(faster)
 })
 
@@ -149,4 +154,49 @@ test('a draft is open until the chain has it, or takes one of its coins', async 
   expect(await kinds(paid, rival, faster)).toEqual(['sent', 'outdated', 'open'])
   wallet.ledger.mine()
   expect(await kinds(faster)).toEqual(['outdated'])
+})
+
+describe('paying an address again', () => {
+  const doubts = async () =>
+    recipientWarnings(
+      (await wallet.context()).funds,
+      PAYEE_SCRIPT,
+      false,
+    ).join()
+
+  test('is warned of until the cancel of the first payment confirms', async () => {
+    wallet.receive(100_000, 200_000)
+    await wallet.send(await wallet.planRescue('cancel', await pay(40_000), 9))
+    expect(await doubts()).toMatch(/could still confirm/)
+    wallet.ledger.mine()
+    expect(await doubts()).toBe('')
+  })
+
+  test('is warned of while the first payment could return with its parent', async () => {
+    wallet.receive(100_000)
+    const parent = await pay(10_000, { script: `0014${'cd'.repeat(20)}` })
+    await pay(20_000)
+    wallet.ledger.evict(parent)
+    expect(await doubts()).toMatch(/could still confirm/)
+    await wallet.send(await wallet.planRescue('cancel', parent, 9))
+    wallet.ledger.mine()
+    expect(await doubts()).toBe('')
+  })
+
+  test('in place of a try that has gone through is refused as that', async () => {
+    const retried = wallet.receive(100_000, 200_000).slice(0, 1)
+    await pay(40_000, { chosen: retried })
+    await expect(wallet.plan(40_000, { retried })).rejects.toThrow(
+      /may have gone through/,
+    )
+  })
+})
+
+test('a very high rate is warned of, however large the payment', async () => {
+  wallet.receive(90_000_000)
+  const { funds } = await wallet.context()
+  const at = async rate =>
+    spendWarnings(funds, await wallet.plan(50_000_000, { rate })).join()
+  expect(await at(1000)).toMatch(/unusually high/)
+  expect(await at(100)).toBe('')
 })

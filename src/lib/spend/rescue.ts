@@ -4,11 +4,12 @@ import type { WalletTx, WalletView } from '../wallet/view'
 import { fund, type Pricing, type SpendContext, sweep } from './compose'
 import { checkFeeRate, feeAt, MIN_FEE_RATE } from './fees'
 import {
+  notStuck,
   type RescueAction,
   rescueActions,
   returnedCoins,
 } from './rescue-actions'
-import type { Spend, SpendInput } from './spend'
+import { paymentsOf, type Spend, type SpendInput } from './spend'
 import { hasRoomAfter, withAncestors, withDescendants } from './unconfirmed'
 
 export interface RescueRequest {
@@ -79,6 +80,13 @@ async function planReplacement(
   )
 }
 
+/** How much less someone else gets from `spend` than from the `tx` that it replaces. */
+export function shortfallOf(spend: Spend, tx: WalletTx): number {
+  const [payment] = paymentsOf(spend)
+  if (!payment || payment.slot || tx.outputs.length > 1) return 0
+  return tx.outputs[0]!.sats - payment.sats
+}
+
 /** Spends our output of a stuck transaction, paying enough that miners take both. */
 function planChild(
   context: SpendContext,
@@ -118,10 +126,7 @@ export async function planRescue(
 ): Promise<Spend> {
   const { action, tx, rate, foreignFee } = request
   if (!rescueActions(context.funds.view, tx).includes(action)) {
-    throw new AppError(
-      'not-stuck',
-      'This transaction has confirmed or changed, so there is nothing to do.',
-    )
+    throw notStuck()
   }
   if (checkFeeRate(rate) < lowestRescueRate(tx, foreignFee)) {
     throw new AppError(

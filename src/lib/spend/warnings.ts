@@ -1,13 +1,34 @@
-import type { WalletTx } from '../wallet/view'
+import type { WalletTx, WalletView } from '../wallet/view'
 import { type Funds, isRevocable } from './funds'
-import { amountOf, paymentsOf, type Spend } from './spend'
+import { returnedCoins } from './rescue-actions'
+import { amountOf, paymentsOf, type Spend, txidOfOutpoint } from './spend'
 import { withDescendants } from './unconfirmed'
 
 /** SegWit versions to which no rule gives an owner yet: all but 0, and 1 with 32 bytes. */
 const FUTURE_PROGRAM = /^(5[2-9a-f]|60|51(?!20))/
 
+/** sat/vB. Estimates come from one server, which may be wrong. */
+const HIGH_RATE = 200
+
 const said = (warnings: (string | false)[]) =>
   warnings.filter(warning => warning !== false)
+
+const isLost = ({ status }: WalletTx) =>
+  status.state === 'replaced' || status.state === 'dropped'
+
+/** Replaced or dropped, but nothing confirmed conflicts with it or with what it spends from. */
+function couldReturn({ byTxid }: WalletView, tx: WalletTx): boolean {
+  const lost = new Set([tx].filter(isLost))
+  for (const { status, inputs } of lost) {
+    const winner = status.state === 'replaced' && byTxid.get(status.by)
+    if (winner && winner.status.state === 'confirmed') return false
+    for (const { outpoint } of inputs) {
+      const parent = byTxid.get(txidOfOutpoint(outpoint))
+      if (parent && isLost(parent)) lost.add(parent)
+    }
+  }
+  return lost.size > 0
+}
 
 /** What to know about an address before paying it. */
 export function recipientWarnings(
@@ -15,11 +36,18 @@ export function recipientWarnings(
   script: string,
   isOwn: boolean,
 ): string[] {
-  const isBeingPaid = view.history.some(
+  const unsettled = view.history.filter(
     ({ status, direction, outputs }) =>
-      status.state === 'pending' &&
+      status.state !== 'confirmed' &&
       direction === 'out' &&
       outputs.some(output => output.script === script),
+  )
+  const isBeingPaid = unsettled.some(tx => !isLost(tx))
+  // One whose coins have come back is offered for replacement instead.
+  const isInDoubt = unsettled.some(
+    tx =>
+      couldReturn(view, tx) &&
+      (tx.status.state === 'replaced' || returnedCoins(view, tx).length === 0),
   )
   return said([
     isOwn &&
@@ -27,6 +55,10 @@ export function recipientWarnings(
     !isOwn &&
       isBeingPaid &&
       'A payment to this address is already waiting to confirm. This would be a second one. To hurry the first, open it and choose Speed up.',
+    !isOwn &&
+      !isBeingPaid &&
+      isInDoubt &&
+      'An earlier payment to this address was cancelled or dropped, but could still confirm. Then both would be paid. To be safe, wait for your pending transactions to confirm.',
     FUTURE_PROGRAM.test(script) &&
       'This is a kind of address that Bitcoin does not protect yet. Anyone could take what is sent to it.',
   ])
@@ -39,6 +71,8 @@ export function spendWarnings({ view, held }: Funds, spend: Spend): string[] {
   return said([
     spend.feeSats * 10 > amountOf(spend) &&
       'The fee is more than 10% of the amount.',
+    spend.feeSats - spend.leftoverSats > spend.vsize * HIGH_RATE &&
+      `The fee rate is over ${HIGH_RATE} sat/vB, which is unusually high. Check it against another source.`,
     spend.inputs.some(({ outpoint }) => held.get(outpoint) === 'frozen') &&
       'This spends a coin that you froze.',
     payments.length > 0 &&
@@ -47,20 +81,11 @@ export function spendWarnings({ view, held }: Funds, spend: Spend): string[] {
   ])
 }
 
-/** What else changes when `spend` takes the place of `tx`. */
-export function replacementWarnings(
-  { view }: Funds,
-  spend: Spend,
-  tx: WalletTx,
-): string[] {
+/** What else changes when `tx` is replaced. */
+export function replacementWarnings({ view }: Funds, tx: WalletTx): string[] {
   const later = withDescendants(view, tx.txid).length - 1
-  const [payment] = paymentsOf(spend)
   return said([
     later > 0 &&
       `This also cancels ${later === 1 ? 'a later payment that spends' : `${later} later payments that spend`} its change. You would have to send ${later === 1 ? 'it' : 'them'} again.`,
-    payment !== undefined &&
-      tx.outputs.length === 1 &&
-      payment.sats < tx.outputs[0]!.sats &&
-      'The wallet has nothing else to pay the higher fee with, so the recipient gets that much less.',
   ])
 }

@@ -30,10 +30,9 @@ interface VerifyAddressScreenProps {
 
 function stepsFor({ qr, addressMenu }: Signer, { index }: AddressSlot) {
   const list = `open ${addressMenu ?? 'its address list'} and find number ${index}`
+  const scan = `Scan this code with the signer${addressMenu ? `, or ${list}` : ''}.`
   return [
-    qr
-      ? `Scan this code with the signer, or ${list}.`
-      : `On the signer, ${list}.`,
+    qr ? scan : `On the signer, ${list}.`,
     'Compare every group of characters. If any differs, don’t use the address.',
   ]
 }

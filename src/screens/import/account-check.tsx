@@ -99,6 +99,12 @@ export function AccountCheck({
         <DetailRow label="First address" stacked>
           <AddressText address={address} />
           <MenuHint menu={signer?.addressMenu} />
+          {signer?.qr && !signer.addressMenu && (
+            <Text variant="caption" tone="muted">
+              If the signer lists no addresses, check this one with Verify on
+              signer, under Receive, before you are paid.
+            </Text>
+          )}
         </DetailRow>
         {accounts.length === 1 && (
           <DetailRow label="Address type">

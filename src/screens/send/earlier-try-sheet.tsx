@@ -5,6 +5,12 @@ import { Text } from '@src/components/kit/text'
 import { formatSats } from '@src/lib/money/format'
 import type { EarlierTry } from '@src/lib/spend/earlier-try'
 
+const FATES: Record<EarlierTry['kind'], string> = {
+  unsent: 'is prepared, but not known to be sent',
+  discarded: 'was discarded, but a signed copy of it could still confirm',
+  dropped: 'was dropped, but could still confirm',
+}
+
 interface EarlierTrySheetProps {
   /** Null while the sheet is closed. */
   earlier: EarlierTry | null
@@ -27,11 +33,9 @@ export function EarlierTrySheet({
       onClose={onClose}
     >
       <Text tone="muted">
-        {earlier?.draftId
-          ? `A payment of ${amount} to this address is prepared, but not known to be sent.`
-          : `A payment of ${amount} to this address was dropped, but could still confirm.`}{' '}
-        A replacement spends the same coins, so only one of the two can ever be
-        paid.
+        A payment of {amount} to this address {FATES[earlier?.kind ?? 'unsent']}
+        . A replacement spends the same coins, so only one of the two can ever
+        be paid.
       </Text>
       <Button label="Replace it" onPress={() => onChoose(earlier)} />
       <Button

@@ -1,6 +1,8 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@src/components/kit/button'
+import { CheckRow } from '@src/components/kit/check-row'
 import { useKit } from '@src/components/kit/kit-context'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
@@ -10,6 +12,7 @@ import type { Action } from '@src/hooks/use-action'
 import type { Commit } from '@src/hooks/use-commit'
 import type { Rescue } from '@src/hooks/use-rescue'
 import type { NetworkId } from '@src/lib/bitcoin/network'
+import { formatSats } from '@src/lib/money/format'
 import { formatRate } from '@src/lib/spend/fees'
 import { RESCUE_TITLES, type RescueAction } from '@src/lib/spend/rescue-actions'
 
@@ -46,8 +49,11 @@ export function RescueScreen({
   rebroadcast,
   onBack,
 }: RescueScreenProps) {
-  const { locale } = useKit()
+  const { unit, locale } = useKit()
   const proposal = planned.value?.proposal
+  const shortfall = planned.value?.shortfall ?? 0
+  const [agreed, setAgreed] = useState(0)
+  const isAgreed = shortfall === 0 || agreed === shortfall
   const unknown = isLookingUp ? 'Asking the server…' : 'Unknown, taken as 0'
   return (
     <Page
@@ -57,7 +63,10 @@ export function RescueScreen({
       footer={
         <>
           <Notice tone="danger">{rebroadcast.error}</Notice>
-          <CommitButton commit={commit} proposal={proposal} />
+          <CommitButton
+            commit={commit}
+            proposal={isAgreed ? proposal : undefined}
+          />
           {action === 'send-again' && (
             <Button
               label="Rebroadcast unchanged"
@@ -84,6 +93,14 @@ export function RescueScreen({
       {/* Once it is sent, the old transaction is no longer stuck: that is no error. */}
       <Notice tone="danger">{commit.busy ? null : planned.error}</Notice>
       <Warnings warnings={planned.value?.warnings ?? []} />
+      {shortfall > 0 && (
+        <CheckRow
+          label={`Pay the recipient ${formatSats(shortfall, unit, locale)} less`}
+          detail="No other confirmed coin is free to pay the higher fee."
+          checked={isAgreed}
+          onPress={() => setAgreed(isAgreed ? 0 : shortfall)}
+        />
+      )}
       {proposal && (
         <SpendSummary
           spend={proposal.spend}

@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 
+import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
 import { useGoBack } from '@src/hooks/use-go-back'
+import { useLeaveQuestion } from '@src/hooks/use-leave-question'
 import { useSendFlow } from '@src/hooks/use-send-flow'
 import { useRouteWallet } from '@src/hooks/use-wallets'
 import type { EarlierTry } from '@src/lib/spend/earlier-try'
@@ -16,6 +18,8 @@ export default function RecipientRoute() {
   const flow = useSendFlow()
   const { to, sats, label, coins } = useLocalSearchParams<Params>()
   const [earlier, setEarlier] = useState<EarlierTry | null>(null)
+  const isTyped = !!(flow.to.address || flow.to.label || flow.amount.text)
+  const question = useLeaveQuestion(isTyped && !flow.commit.busy)
 
   const prefill = useEffectEvent(() => {
     if (coins) flow.setChosen(String(coins).split(','))
@@ -53,6 +57,15 @@ export default function RecipientRoute() {
         earlier={earlier}
         onChoose={proceed}
         onClose={() => setEarlier(null)}
+      />
+      <ConfirmSheet
+        visible={question.isAsked}
+        title="Leave this payment?"
+        message="What you have entered is not kept."
+        confirmLabel="Leave"
+        cancelLabel="Keep editing"
+        onConfirm={question.leave}
+        onClose={question.stay}
       />
     </>
   )

@@ -1,6 +1,5 @@
 import { Redirect, router } from 'expo-router'
 
-import { useCommit } from '@src/hooks/use-commit'
 import { usePreferences } from '@src/hooks/use-preferences'
 import { useSendFlow } from '@src/hooks/use-send-flow'
 import { useRouteWallet } from '@src/hooks/use-wallets'
@@ -10,9 +9,8 @@ import { ReviewStep } from '@src/screens/send/review-step'
 
 export default function ReviewRoute() {
   const wallet = useRouteWallet()
-  const { reviewed, amount } = useSendFlow()
+  const { reviewed, amount, commit } = useSendFlow()
   const { locale } = usePreferences()
-  const commit = useCommit(wallet)
   if (!reviewed) return <Redirect href={`/wallet/${wallet.id}/send`} />
   return (
     <ReviewStep

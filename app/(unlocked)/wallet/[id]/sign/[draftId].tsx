@@ -43,7 +43,9 @@ export default function SignRoute() {
   const goBack = useGoBack(`/wallet/${id}`)
   const toWallet = () => router.dismissTo(`/wallet/${id}`)
 
-  if (!draft) return <MissingDraftScreen onDone={toWallet} />
+  if (!draft || draft.state === 'discarded') {
+    return <MissingDraftScreen onDone={toWallet} />
+  }
   if (draft.state === 'broadcast') {
     return (
       <SpendDone

@@ -1,0 +1,111 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native'
+import { useEffect } from 'react'
+
+import { renderScreen, press, shown, type } from '../../../tools/testing/screen'
+import {
+  lockTestSession,
+  unlockTestSession,
+} from '../../../tools/testing/test-session'
+import {
+  addressOf,
+  addTestWallet,
+  newLedger,
+} from '../../../tools/testing/wallet-life'
+
+jest.mock('../../hooks/use-fiat-price', () => ({ useFiatPrice: () => null }))
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  router: { replace: jest.fn() },
+}))
+
+const { MemoryClient } = require('../../../tools/practice/memory-client')
+const { useAction } = require('../../hooks/use-action')
+const { useNewSendFlow } = require('../../hooks/use-send-flow')
+const { amountOf } = require('../../lib/spend/spend')
+const { setPreferences } = require('../../state/preferences')
+const { syncWallet } = require('../../state/wallet-sync')
+const { AmountStep } = require('./amount-step')
+
+const ANN = 'bcrt1qw508d6qejxtdg4y5r3zarvary0c5xw7kygt080'
+const BOB = 'mipcBbFg9gMiCh81Kj8tqqdgoZub1ZJRfn'
+const PATIENCE = { timeout: 20_000 }
+
+let ledger, wallet
+
+beforeEach(async () => {
+  ledger = newLedger()
+  await unlockTestSession()
+  await setPreferences({ fiatCode: 'USD' })
+  wallet = await addTestWallet()
+  ledger.pay(addressOf(wallet.account, 0), 100_000)
+  ledger.pay(addressOf(wallet.account, 1), 200_000)
+  ledger.mine()
+  await syncWallet(wallet.id)
+})
+afterEach(() => act(lockTestSession))
+
+async function openFlow(link) {
+  const { result } = await renderHook(() => useNewSendFlow(wallet))
+  await act(async () => result.current.to.setAddress(link))
+  await waitFor(
+    () => expect(result.current.preview.value).toBeTruthy(),
+    PATIENCE,
+  )
+  return result
+}
+
+test('the amount and note of a link do not pass to the next recipient', async () => {
+  const flow = await openFlow(`bitcoin:${ANN}?amount=0.0005&label=Rent`)
+  expect(flow.current.amount.sats).toBe(50_000)
+  await act(async () => flow.current.to.setAddress(BOB))
+  expect(flow.current.amount.sats).toBeUndefined()
+  expect(flow.current.to.label).toBe('')
+})
+
+test('going back while the server is slow cannot send a second payment', async () => {
+  const flow = await openFlow(`bitcoin:${ANN}?amount=0.0005`)
+  const { broadcast } = MemoryClient.prototype
+  let answer, first
+  jest
+    .spyOn(MemoryClient.prototype, 'broadcast')
+    .mockImplementationOnce(async function (raw) {
+      await new Promise(resolve => (answer = resolve))
+      return broadcast.call(this, raw)
+    })
+  const send = () => flow.current.commit.run(flow.current.reviewed.proposal)
+
+  await act(() => flow.current.review())
+  await act(async () => void (first = send()))
+  await waitFor(() => expect(answer).toBeDefined(), PATIENCE)
+  await waitFor(() => expect(flow.current.funds.free).toHaveLength(1), PATIENCE)
+  await act(() => flow.current.review())
+  await act(send)
+  answer()
+  await act(() => first)
+  expect(ledger.mempool).toHaveLength(1)
+})
+
+test('without a current price, a typed one converts the amount', async () => {
+  let flow
+  function Step() {
+    const shared = useNewSendFlow(wallet)
+    useEffect(() => void (flow = shared))
+    const review = useAction(shared.review)
+    const { funds } = shared
+    const props = { review, funds, labels: {}, drafts: [], network: 'regtest' }
+    return funds ? <AmountStep flow={shared} {...props} /> : null
+  }
+  await renderScreen(<Step />)
+  await shown('Review')
+  await act(async () => flow.to.setAddress(ANN))
+  await act(async () => flow.amount.setUnit('fiat'))
+  await type('Amount in USD', '5')
+  await type('Amount in USD', '50')
+  await shown('Enter the price of 1 BTC to convert this.')
+  await type('Price of 1 BTC', '80,000')
+  await waitFor(() => expect(flow.preview.value).toBeTruthy(), PATIENCE)
+  await press('Review')
+  await waitFor(() => expect(flow.reviewed).toBeTruthy(), PATIENCE)
+  await type('Price of 1 BTC', '40,000')
+  expect(amountOf(flow.reviewed.proposal.spend)).toBe(62_500)
+})
