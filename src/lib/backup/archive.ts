@@ -4,11 +4,12 @@ import { z } from 'zod'
 import { Envelope } from '../crypto/envelope'
 import type { CryptoSuite } from '../crypto/suite'
 import { AppError } from '../errors'
-import { walletSchema } from '../wallet/wallet'
+import { readValue, type RecordKind } from '../storage/record-kind'
+import { type Wallet, walletsRecord } from '../wallet/wallet'
 import type { OuterKey } from './archive-keys'
 import {
-  type CarriedKind,
   PROFILE_KINDS,
+  type RecordValues,
   WALLET_KINDS,
 } from './carried-records'
 
@@ -16,28 +17,39 @@ const MAGIC = 'bitcoin-hardware-wallet-backup'
 const FORMAT = 1
 const PADDING_BYTES = 4096
 
-const recordsSchema = (kinds: CarriedKind[]) =>
-  z.object(
-    Object.fromEntries(
-      kinds.map(({ kind }) => [kind.name, kind.schema.optional()]),
-    ),
-  )
+export interface ArchivedWallet {
+  wallet: Wallet
+  /** Null for a watch-only wallet, and for a hot one whose keys were missing. */
+  sealedSecret: string | null
+  records: RecordValues
+}
 
-const contentsSchema = z.object({
+export interface ArchiveContents {
+  createdAt: string
+  wallets: ArchivedWallet[]
+  records: RecordValues
+}
+
+const KINDS: RecordKind<unknown>[] = [
+  walletsRecord,
+  ...[...WALLET_KINDS, ...PROFILE_KINDS].map(({ kind }) => kind),
+]
+
+const valuesSchema = z.record(z.string(), z.unknown())
+
+const storedSchema = z.object({
   createdAt: z.iso.datetime(),
+  /** Of each kind of record, by name. */
+  versions: z.record(z.string(), z.int()),
   wallets: z.array(
     z.object({
-      wallet: walletSchema,
-      /** Null for a watch-only wallet, and for a hot one whose keys were missing. */
+      wallet: z.unknown(),
       sealedSecret: z.string().nullable(),
-      records: recordsSchema(WALLET_KINDS),
+      records: valuesSchema,
     }),
   ),
-  records: recordsSchema(PROFILE_KINDS),
+  records: valuesSchema,
 })
-
-export type ArchiveContents = z.infer<typeof contentsSchema>
-export type ArchivedWallet = ArchiveContents['wallets'][number]
 
 const FAULTS = {
   'not-an-archive':
@@ -65,7 +77,9 @@ export async function sealArchive(
 ): Promise<string> {
   const context = contextOf(id, contents.createdAt)
   const envelope = new Envelope(crypto, hexToBytes(key))
-  const body = await envelope.sealJson(contents, context, PADDING_BYTES)
+  const versions = Object.fromEntries(KINDS.map(k => [k.name, k.version]))
+  const stored = { ...contents, versions }
+  const body = await envelope.sealJson(stored, context, PADDING_BYTES)
   return `${context} ${body.length}\n${body}`
 }
 
@@ -90,6 +104,31 @@ export function parseArchive(text: string) {
   return { keyId, createdAt, body }
 }
 
+/** The records in this release's versions. What it cannot read is refused, never dropped. */
+function upgraded(stored: z.infer<typeof storedSchema>): ArchiveContents {
+  function read(name: string, json: unknown): unknown {
+    const kind = KINDS.find(known => known.name === name)
+    const value = kind && readValue(kind, stored.versions[name] ?? 0, json)
+    if (value === undefined) throw archiveFault('newer-archive')
+    return value
+  }
+  const readAll = (values: RecordValues) =>
+    Object.fromEntries(
+      Object.entries(values).map(([name, json]) => [name, read(name, json)]),
+    )
+  const list = stored.wallets.map(({ wallet }) => wallet)
+  const wallets = read(walletsRecord.name, list) as Wallet[]
+  return {
+    createdAt: stored.createdAt,
+    wallets: stored.wallets.map(({ sealedSecret, records }, at) => ({
+      wallet: wallets[at]!,
+      sealedSecret,
+      records: readAll(records),
+    })),
+    records: readAll(stored.records),
+  }
+}
+
 export async function openArchive(
   crypto: CryptoSuite,
   { id, key }: OuterKey,
@@ -97,13 +136,13 @@ export async function openArchive(
 ): Promise<ArchiveContents> {
   const { keyId, createdAt, body } = parseArchive(text)
   // Tried whatever the header says, so that damage to it is not blamed on the passkey.
-  const contents = await new Envelope(crypto, hexToBytes(key)).openJson(
+  const stored = await new Envelope(crypto, hexToBytes(key)).openJson(
     body,
     contextOf(id, createdAt),
-    contentsSchema,
+    storedSchema,
   )
-  if (contents && keyId === id) return contents
+  if (stored && keyId === id) return upgraded(stored)
   throw archiveFault(
-    contents || keyId === id ? 'damaged-archive' : 'wrong-passkey',
+    stored || keyId === id ? 'damaged-archive' : 'wrong-passkey',
   )
 }
