@@ -18,6 +18,11 @@ interface PublicNode {
   chainCode: Uint8Array
 }
 
+interface AccountNode extends PublicNode {
+  /** Each is derived at its first use. */
+  branches: PublicNode[]
+}
+
 /**
  * BIP32's public child derivation for several indexes at once, with one field
  * inversion for them all. `multiplyUnsafe` is not constant-time, so nothing
@@ -42,25 +47,26 @@ function children(parent: PublicNode, indexes: number[]): PublicNode[] {
   }))
 }
 
-const branchesByKey = new Map<string, PublicNode[]>()
+const accountsByKey = new Map<string, AccountNode>()
 
-function branchNode({ xpub, network }: Account, branch: Branch): PublicNode {
-  let branches = branchesByKey.get(xpub)
-  if (!branches) {
+function accountNode({ xpub, network }: Account): AccountNode {
+  if (!accountsByKey.has(xpub)) {
     const node = publicNode(xpub, network)
     const publicKey = node.publicKey!
     const point = Point.fromBytes(publicKey)
-    branches = children(
-      { point, publicKey, chainCode: node.chainCode! },
-      [0, 1],
-    )
-    branchesByKey.set(xpub, branches)
+    const chainCode = node.chainCode!
+    accountsByKey.set(xpub, { point, publicKey, chainCode, branches: [] })
   }
-  return branches[branch]!
+  return accountsByKey.get(xpub)!
+}
+
+function branchNode(account: Account, branch: Branch): PublicNode {
+  const parent = accountNode(account)
+  return (parent.branches[branch] ??= children(parent, [branch])[0]!)
 }
 
 /** Drops the cached keys, so that none stays in memory after a lock. */
-export const forgetDerivedKeys = (): void => branchesByKey.clear()
+export const forgetDerivedKeys = (): void => accountsByKey.clear()
 
 export interface DerivedAddress extends AddressSlot {
   publicKey: Uint8Array
