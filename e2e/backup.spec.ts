@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 
+import { addAuthenticator, turnOnBackup } from './support/backup-steps'
 import { expect, test } from './support/fixtures'
 import { confirmPin } from './support/lock-steps'
 import { openFile } from './support/pairing-steps'
@@ -21,30 +22,6 @@ const OTHERS_ARCHIVE = 'src/lib/backup/fixtures/format-1.backup'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const alert = page => page.getByRole('alert').filter({ visible: true })
-
-async function addAuthenticator(page, hasPrf = true) {
-  const devTools = await page.context().newCDPSession(page)
-  await devTools.send('WebAuthn.enable')
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-      hasPrf,
-    },
-  })
-  return devTools
-}
-
-/** From Home. */
-async function turnOnBackup(page) {
-  await openTab(page, 'Settings')
-  await button(page, 'Backup').click()
-  await button(page, 'Turn on backup').click()
-  await confirmPin(page)
-}
 
 const archives = async page => Object.values(await readTable(page, 'backups'))
 

@@ -7,11 +7,15 @@ import { isSystemUiOpen } from './system-ui'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }))
 
-test('the app does not lock for the print dialog', async () => {
+jest.useFakeTimers()
+
+test('the app does not lock for the print dialog, which Android opens late', async () => {
   printAsync.mockImplementation(async ({ html }) => {
     expect([html, isSystemUiOpen()]).toEqual(['<p>sheet', true])
   })
   await printPage('<p>sheet')
+  expect(isSystemUiOpen()).toBe(true)
+  await jest.runAllTimersAsync()
   expect(isSystemUiOpen()).toBe(false)
 })
 

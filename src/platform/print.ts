@@ -2,7 +2,7 @@ import { printAsync } from 'expo-print'
 
 import { AppError, Cancelled } from '@src/lib/errors'
 
-import { withSystemUi } from './system-ui'
+import { launchSystemUi } from './system-ui'
 
 /** In points, for iOS. Android takes its margins from the page. */
 const MARGIN = 40
@@ -11,7 +11,7 @@ const MARGIN = 40
 export async function printPage(html: string): Promise<void> {
   const margins = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN }
   try {
-    await withSystemUi(() => printAsync({ html, margins }))
+    await launchSystemUi(() => printAsync({ html, margins }))
   } catch (error) {
     // How iOS reports a dialog that was closed. Android reports nothing.
     if ((error as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') {

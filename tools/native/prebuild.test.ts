@@ -114,6 +114,15 @@ test("the barcode reader's telemetry is marked for removal", () => {
   expect(namesOf(application['meta-data'], true)).toEqual(['DEPENDENCIES'])
 })
 
+test('the WebView that prints sends no metrics', () => {
+  expect(
+    AndroidConfig.Manifest.getMainApplicationMetaDataValue(
+      { manifest },
+      'android.webkit.WebView.MetricsOptOut',
+    ),
+  ).toBe('true')
+})
+
 test("Android keeps the app's picture from the app switcher", () => {
   const activity = read(
     'android/app/src/main/java/org/bitcoinhardwarewallet/app/MainActivity.kt',

@@ -27,6 +27,8 @@ const TELEMETRY = {
   'meta-data': ['com.google.mlkit.vision.DEPENDENCIES'],
 }
 
+const WEB_VIEW = { MetricsOptOut: 'true', EnableSafeBrowsing: 'false' }
+
 // From Android 12 on, allowBackup=false no longer stops a transfer between devices.
 const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
   .map(domain => `    <exclude domain="${domain}" path="." />`)
@@ -60,6 +62,12 @@ const withManifestEntries = config =>
     }
     for (const [tag, names] of Object.entries(TELEMETRY)) {
       replace(application, tag, names, { 'tools:node': 'remove' })
+    }
+    // Printing draws the page in a WebView, which by default reports to Google.
+    for (const [name, value] of Object.entries(WEB_VIEW)) {
+      replace(application, 'meta-data', [`android.webkit.WebView.${name}`], {
+        'android:value': value,
+      })
     }
     // Otherwise the store hides the app from phones that lack them.
     replace(
