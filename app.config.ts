@@ -120,6 +120,7 @@ const config: ExpoConfig = {
       },
     ],
     './tools/native/with-android-settings',
+    './tools/native/with-ios-settings',
   ],
   experiments: { typedRoutes: true },
 }

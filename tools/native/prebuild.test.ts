@@ -17,7 +17,7 @@ const ROOT = join(__dirname, '../..')
 const project = mkdtempSync(join(tmpdir(), 'prebuild-'))
 const read = (...path) => readFileSync(join(project, ...path), 'utf8')
 
-let manifest, application, info, entitlements
+let manifest, application, info, entitlements, appDelegate
 
 beforeAll(async () => {
   for (const file of ['package.json', 'app.config.ts']) {
@@ -48,6 +48,7 @@ beforeAll(async () => {
   const name = readdirSync(join(project, 'ios')).find(entry =>
     /^Bitcoin\w+$/.test(entry),
   )
+  appDelegate = read('ios', name, 'AppDelegate.swift')
   info = plist.parse(read('ios', name, 'Info.plist'))
   entitlements = plist.parse(read('ios', name, `${name}.entitlements`))
 }, 180_000)
@@ -150,6 +151,7 @@ test('iOS asks only for what the app uses, and keeps records out of iCloud', () 
     'NSLocalNetworkUsageDescription',
   ])
   expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true)
+  expect(appDelegate).toContain('isExcludedFromBackup = true')
   expect(info.UIFileSharingEnabled).toBeUndefined()
 })
 
