@@ -76,6 +76,15 @@ test('an account has one wallet, which gains what each import adds', async () =>
   expect(Object.values(getLabels(id))).toMatchObject([{ label: 'Kept' }])
 })
 
+test('pairing again corrects a mistyped fingerprint, and a bare key does not erase it', async () => {
+  await watch({
+    ...account,
+    origin: { ...account.origin, fingerprint: '73c5da0b' },
+  })
+  expect((await watch(account)).account).toEqual(account)
+  expect((await watch({ ...account, origin: null })).account).toEqual(account)
+})
+
 test('names are tidied, told apart, and refused when empty or too long', async () => {
   const { id } = await watch()
   expect((await watch(testAccount('p2pkh'))).name).toBe('Watch-only wallet 2')

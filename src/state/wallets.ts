@@ -195,7 +195,7 @@ interface WatchOnlyWalletToAdd {
   name?: string
 }
 
-/** An account that is already here keeps its wallet, and fills in what that lacked. */
+/** An account that is already here keeps its wallet, and takes the newer origin and signer. */
 export async function addWatchOnlyWallet(
   added: WatchOnlyWalletToAdd,
 ): Promise<Wallet> {
@@ -210,7 +210,7 @@ export async function addWatchOnlyWallet(
     } else if (old.kind === 'hot') {
       result = old
     } else {
-      const fuller = old.account.origin ? old.account : account
+      const fuller = account.origin ? account : old.account
       result = { ...old, account: fuller, signer: signer ?? old.signer }
     }
     return withWallet(wallets, result)
