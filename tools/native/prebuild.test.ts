@@ -155,6 +155,14 @@ test('iOS asks only for what the app uses, and keeps records out of iCloud', () 
   expect(info.UIFileSharingEnabled).toBeUndefined()
 })
 
+test('iOS caches no answer, and reaches a home server', () => {
+  expect(appDelegate).toMatch(/URLCache\.shared = .*diskCapacity: 0/)
+  // Any other key beside this one would cancel it.
+  expect({ ...info.NSAppTransportSecurity }).toEqual({
+    NSAllowsArbitraryLoads: true,
+  })
+})
+
 test('iOS may talk to a TAPSIGNER and use passkeys of the domain', () => {
   expect(
     info['com.apple.developer.nfc.readersession.iso7816.select-identifiers'],

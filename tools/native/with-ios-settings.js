@@ -2,14 +2,19 @@ const { withAppDelegate } = require('expo/config-plugins')
 
 const LAUNCH = '    let delegate = ReactNativeDelegate()'
 
-// The whole of Documents, since a wipe deletes the backup folder and its flag with it.
+// Keeps the "this device only" archives out of iCloud and computer backups. The
+// whole of Documents, since a wipe deletes the backup folder and its flag with it.
 const EXCLUSION = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
     var documentValues = URLResourceValues()
     documentValues.isExcludedFromBackup = true
     try? documents.setResourceValues(documentValues)
 `
 
-/** Keeps the "this device only" archives out of iCloud and computer backups. */
+// Expo's fetch uses the shared cache, which would keep addresses on disk in the
+// clear. A request's no-store header is no promise that it does not.
+const NO_URL_CACHE = `    URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0, directory: nil)
+`
+
 module.exports = config =>
   withAppDelegate(config, mod => {
     const { contents } = mod.modResults
@@ -19,7 +24,7 @@ module.exports = config =>
     }
     mod.modResults.contents = contents.replace(
       LAUNCH,
-      `${EXCLUSION}\n${LAUNCH}`,
+      `${EXCLUSION}${NO_URL_CACHE}\n${LAUNCH}`,
     )
     return mod
   })
