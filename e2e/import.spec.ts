@@ -44,7 +44,7 @@ test('a phrase is typed with suggestions, and its passphrase changes the fingerp
   await shoot(page, 'phrase-passphrase')
 
   await button(page, 'Back').click()
-  await button(page, 'Keep typing').click()
+  await button(page, 'Keep editing').click()
   await expect(words).toHaveValue(/about $/)
 })
 

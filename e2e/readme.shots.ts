@@ -25,7 +25,7 @@ test("the README's picture", async ({ page, context }) => {
   await reviewPayment(page, { sats: 1_250_000, note: 'Rent' })
   await take('dark')
   for (let step = 0; step < 3; step++) await press('Back')
-  await press('Leave')
+  await press('Discard')
 
   await press('Export key')
   await take('light')

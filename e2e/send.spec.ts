@@ -319,7 +319,7 @@ test('leaving Send asks first, and a discarded payment is not forgotten', async 
   await button(page, 'Keep editing').click()
   await expect(address).toHaveValue(PAYEE)
   await button(page, 'Back').click()
-  await button(page, 'Leave').click()
+  await button(page, 'Discard').click()
   await expectBalance(page, 100_000)
   await button(page, 'Send').click()
   await button(page, 'Back').click()

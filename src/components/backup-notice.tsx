@@ -10,7 +10,7 @@ export function BackupNotice({ walletName, onVerify }: BackupNoticeProps) {
     <Notice
       tone="warning"
       title={`${walletName} is not backed up`}
-      action={{ label: 'Back up now', onPress: onVerify }}
+      action={{ label: 'Back up the phrase', onPress: onVerify }}
     >
       Without its recovery phrase, losing this device means losing the coins.
     </Notice>

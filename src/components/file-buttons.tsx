@@ -26,13 +26,6 @@ export function FileButtons({ file, onHandedOver }: FileButtonsProps) {
   return (
     <View className="gap-2">
       <View className="flex-row gap-2">
-        <Button
-          label="Save file"
-          icon="download"
-          variant="secondary"
-          className="flex-1"
-          onPress={() => send.run(saveFile)}
-        />
         {canShare && (
           <Button
             label="Share"
@@ -42,6 +35,13 @@ export function FileButtons({ file, onHandedOver }: FileButtonsProps) {
             onPress={() => send.run(shareFile)}
           />
         )}
+        <Button
+          label="Save file"
+          icon="download"
+          variant="secondary"
+          className="flex-1"
+          onPress={() => send.run(saveFile)}
+        />
       </View>
       <Notice tone="success">{isSaved && 'The file is saved.'}</Notice>
       <Notice tone="danger">{send.error}</Notice>

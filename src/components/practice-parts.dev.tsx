@@ -1,6 +1,9 @@
 import { useAction } from '@src/hooks/use-action'
 import { useBeginSetup } from '@src/hooks/use-begin-setup'
+import { usePreferences } from '@src/hooks/use-preferences'
 import type { Wallet } from '@src/lib/wallet/wallet'
+import { openBeside } from '@src/platform/open-beside'
+import { practiceUrl } from '@src/platform/practice-url'
 import { drawFromFaucet, hasFaucet } from '@src/state/faucet'
 import { practice } from '@src/state/practice'
 
@@ -31,6 +34,18 @@ export function SampleWalletOffer() {
   return (
     <Notice action={{ label: 'Open the sample wallet', onPress }}>
       Just looking? Start with a few years of history.
+    </Notice>
+  )
+}
+
+/** For someone who has no hardware signer to try. */
+export function StandInOffer() {
+  const { network } = usePreferences()
+  if (!practice || network !== 'regtest') return null
+  const onPress = () => openBeside(`${practiceUrl}/signer`)
+  return (
+    <Notice icon="cpu" action={{ label: 'Open the stand-in signer', onPress }}>
+      No signer at hand? A page can play one, with copy and paste.
     </Notice>
   )
 }

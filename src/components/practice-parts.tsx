@@ -9,3 +9,5 @@ export const networkMark: string | null = null
 export const FaucetAction: ComponentType<{ wallet: Wallet }> = () => null
 
 export const SampleWalletOffer: ComponentType = () => null
+
+export const StandInOffer: ComponentType = () => null

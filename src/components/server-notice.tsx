@@ -17,7 +17,7 @@ export function ServerNotice({ network }: { network: NetworkId }) {
       action={{ label: 'Choose a server', onPress: choose }}
     >
       {name
-        ? `${offline ? 'Once offline mode is off, balances' : 'Balances'} will come from ${name}. It will see this wallet's addresses, never its keys.`
+        ? `${offline ? 'Once offline mode is off, balances' : 'Balances'} will come from ${name}. It will see this wallet’s addresses, never its keys.`
         : 'This network has no default server. Choose one to see balances.'}
     </Notice>
   )

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 
+import { useBackGuard } from '@src/hooks/use-back-guard'
 import { useBiometricsAvailable } from '@src/hooks/use-biometrics-available'
 import { useLockOut } from '@src/hooks/use-lock-out'
 import { useRecord } from '@src/hooks/use-record'
@@ -32,6 +33,7 @@ export default function SecurityRoute() {
   const waitSeconds = useLockOut()
   const [change, setChange] = useState<PinChange | null>(null)
   const [news, setNews] = useState<string | null>(null)
+  useBackGuard(change !== null, () => setChange(null))
 
   if (change) {
     const { done, ...wording } = PIN_WORDING[change.role]

@@ -42,7 +42,7 @@ export function Button({
   const ground = disabled
     ? `${idleGround} opacity-60 active:opacity-60`
     : look.ground
-  const size = compact ? 'min-h-[44px] px-3' : 'min-h-[48px] px-4'
+  const size = compact ? 'min-h-[44px]' : 'min-h-[48px]'
   return (
     <Pressable
       role="button"
@@ -50,7 +50,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-lg py-2 ${size} ${ground} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-lg px-3 py-2 ${size} ${ground} ${className}`}
     >
       {busy ? (
         <ActivityIndicator

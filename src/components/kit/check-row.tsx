@@ -9,19 +9,17 @@ interface CheckRowProps extends RowFrameProps {
   right?: ReactNode
 }
 
-export function CheckRow({ checked, right, ...frame }: CheckRowProps) {
+export function CheckRow({ checked, ...frame }: CheckRowProps) {
   return (
     <RowFrame {...frame} role="checkbox" aria-checked={checked}>
-      {right}
       <CheckMark checked={checked} />
     </RowFrame>
   )
 }
 
-export function RadioRow({ checked, right, ...frame }: CheckRowProps) {
+export function RadioRow({ checked, ...frame }: CheckRowProps) {
   return (
     <RowFrame {...frame} role="radio" aria-checked={checked}>
-      {right}
       <CheckMark checked={checked} round />
     </RowFrame>
   )

@@ -19,7 +19,7 @@ export function DetailRow({ label, stacked, children }: DetailRowProps) {
       <Text tone="muted">{label}</Text>
       <View className={stacked ? '' : 'ml-auto max-w-full items-end'}>
         {isText ? (
-          <Text selectable className={stacked ? '' : 'text-right'}>
+          <Text selectable className={stacked ? '' : 'max-w-full text-right'}>
             {children}
           </Text>
         ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import {
   useSafeAreaFrame,
@@ -33,6 +33,11 @@ export function Page({
 }: PageProps) {
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
+  const [room, setRoom] = useState(Infinity)
+  const [length, setLength] = useState(0)
+  // A line over the footer shows that the page goes on beneath it.
+  const footerEdge =
+    length > room + 1 ? 'border-hairline' : 'border-transparent'
   const hasBar = Object.values(bar).some(Boolean)
   const spacing = flush ? '' : 'gap-4 px-4 pb-4 pt-2'
   const body = (
@@ -71,6 +76,8 @@ export function Page({
             className="flex-1"
             contentContainerClassName={`grow ${spacing}`}
             keyboardShouldPersistTaps="handled"
+            onLayout={event => setRoom(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setLength(height)}
             // A browser scrolls by keyboard only what can take the focus.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
           >
@@ -79,7 +86,11 @@ export function Page({
         ) : (
           <View className={`flex-1 ${spacing}`}>{body}</View>
         )}
-        {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+        {footer ? (
+          <View className={`gap-2 border-t px-4 pb-4 pt-2 ${footerEdge}`}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   )

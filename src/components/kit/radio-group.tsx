@@ -11,11 +11,12 @@ export function RadioGroup<Value extends string | number>({
 }: ChoiceProps<Value> & { label: string }) {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map(option => (
+      {options.map((option, at) => (
         <RadioRow
           key={option.value}
           label={option.label}
           detail={option.detail}
+          last={at === options.length - 1}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
         />

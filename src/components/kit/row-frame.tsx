@@ -25,22 +25,31 @@ export function RowFrame({
   left,
   danger,
   last,
+  right,
   children,
   ...press
-}: RowFrameProps & Omit<PressableProps, 'children'> & { children: ReactNode }) {
+}: RowFrameProps &
+  Omit<PressableProps, 'children'> & {
+    /** Moves under the label where both do not fit. */
+    right?: ReactNode
+    children: ReactNode
+  }) {
   const tone = danger ? 'danger' : 'ink'
   const content = (
     <View
       className={`min-h-[56px] flex-row items-center gap-3 py-3 ${last ? '' : 'border-b border-hairline'}`}
     >
       {left ?? (icon && <Icon name={icon} size={22} tone={tone} />)}
-      <View className="flex-1">
-        <Text tone={tone}>{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-[96px]">
+          <Text tone={tone}>{label}</Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {right}
       </View>
       {children}
     </View>

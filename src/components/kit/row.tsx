@@ -6,7 +6,7 @@ import { Text } from './text'
 
 interface RowProps extends RowFrameProps {
   value?: string
-  /** Drawn before the chevron: a Badge or an Amount. */
+  /** In place of the value: a Badge or an Amount. */
   right?: ReactNode
   /** False for a row that acts at once. */
   chevron?: boolean
@@ -20,19 +20,20 @@ export function Row({
   chevron = Boolean(onPress),
   ...frame
 }: RowProps) {
+  const shown = value ? (
+    <Text variant="small" tone="muted" numberOfLines={2} className="max-w-full">
+      {value}
+    </Text>
+  ) : (
+    right
+  )
   return (
-    <RowFrame {...frame} role="button" onPress={onPress && (() => onPress())}>
-      {value ? (
-        <Text
-          variant="small"
-          tone="muted"
-          numberOfLines={2}
-          className="max-w-[45%] text-right"
-        >
-          {value}
-        </Text>
-      ) : null}
-      {right}
+    <RowFrame
+      {...frame}
+      role="button"
+      right={shown}
+      onPress={onPress && (() => onPress())}
+    >
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </RowFrame>
   )

@@ -9,7 +9,10 @@ export function Tabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   return (
-    <View role="tablist" className="flex-row border-b border-hairline">
+    <View
+      role="tablist"
+      className="flex-row flex-wrap border-b border-hairline"
+    >
       {options.map(option => {
         const isChosen = option.value === value
         return (
@@ -18,7 +21,7 @@ export function Tabs<Value extends string>({
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
-            className={`-mb-px min-h-[48px] shrink grow justify-center border-b-2 px-2 active:bg-raised ${isChosen ? 'border-accent' : 'border-transparent'}`}
+            className={`-mb-px min-h-[48px] grow justify-center border-b-2 px-1 active:bg-raised ${isChosen ? 'border-accent' : 'border-transparent'}`}
           >
             <Text weight="medium" tone={isChosen ? 'ink' : 'muted'} center>
               {option.label}

@@ -7,6 +7,7 @@ import { Page } from '@src/components/kit/page'
 import { TextField } from '@src/components/kit/text-field'
 import { Scanner } from '@src/components/scanner'
 import { useAction } from '@src/hooks/use-action'
+import { useBackGuard } from '@src/hooks/use-back-guard'
 import type { Account, AddressSlot } from '@src/lib/bitcoin/account'
 import type { Classified } from '@src/lib/formats/classified'
 import {
@@ -39,6 +40,8 @@ export function CheckAddressScreen({
     setAnswer(undefined)
     setAnswer({ ...(await onCheck(asked, isDeep)), asked })
   })
+
+  useBackGuard(isScanning, () => setScanning(false))
 
   if (isScanning) {
     const take = (result: Classified) => {

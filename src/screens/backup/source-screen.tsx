@@ -45,7 +45,7 @@ export function SourceScreen(props: SourceScreenProps) {
           last
           icon="smartphone"
           label="This device"
-          detail="The app's own folder."
+          detail="The app’s own folder."
           disabled={busy}
           onPress={props.onOwnFolder}
         />

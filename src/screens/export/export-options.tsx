@@ -82,7 +82,7 @@ export function ExportOptions({ form }: { form: ExportForm }) {
         </View>
       )}
       <CurrencyRow
-        icon="globe"
+        icon="dollar-sign"
         value={choices.fiatCode}
         onChange={fiatCode => change({ fiatCode })}
       />

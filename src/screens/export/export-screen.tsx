@@ -92,7 +92,7 @@ export function ExportScreen({
   return (
     <Page title="Export" footer={<Actions {...taxExport} />}>
       <ExportOptions form={form} />
-      <Notice tone="danger" action={{ label: 'Try again', onPress: retry }}>
+      <Notice tone="danger" action={{ label: 'Retry', onPress: retry }}>
         {failure}
       </Notice>
       {historyWarning ? (

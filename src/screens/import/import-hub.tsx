@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { NETWORK_OPTIONS } from '@src/components/account-options'
 import { ChoiceRow } from '@src/components/kit/choice-row'
 import { IconDisc } from '@src/components/kit/icon-disc'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
 import { Row } from '@src/components/kit/row'
-import { NETWORK_IDS, NETWORKS, type NetworkId } from '@src/lib/bitcoin/network'
+import type { NetworkId } from '@src/lib/bitcoin/network'
 
 const WAYS = [
   {
     way: 'signer',
     icon: 'cpu',
     label: 'Hardware signer',
-    detail: 'The keys stay on your device.',
+    detail: 'The keys stay on the signer.',
   },
   {
     way: 'phrase',
@@ -71,10 +72,7 @@ export function ImportHub({
       <ChoiceRow
         label="Network"
         icon="globe"
-        options={NETWORK_IDS.map(id => ({
-          value: id,
-          label: NETWORKS[id].label,
-        }))}
+        options={NETWORK_OPTIONS}
         value={network}
         onChange={onNetwork}
       />

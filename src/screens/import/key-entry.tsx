@@ -65,13 +65,13 @@ export function KeyEntry({ failure, busy, ...on }: KeyEntryProps) {
       </form.Field>
       <ScanNotice failure={failure} />
       <View className="flex-row flex-wrap gap-2">
-        <Button {...other} label="Scan" icon="scan" onPress={on.onScan} />
         <Button
           {...other}
           label="Paste"
           icon="clipboard"
           onPress={on.onPaste}
         />
+        <Button {...other} label="Scan" icon="scan" onPress={on.onScan} />
         <Button {...other} label="File" icon="file" onPress={on.onFile} />
       </View>
     </Page>

@@ -20,6 +20,7 @@ interface PairingStepsProps {
   failure: unknown
   busy: boolean
   onRead: (transport: Transport) => void
+  onPaste: () => void
   onBack: () => void
 }
 
@@ -29,6 +30,7 @@ export function PairingSteps({
   failure,
   busy,
   onRead,
+  onPaste,
   onBack,
 }: PairingStepsProps) {
   const transports = usableTransports(signer.pairing, hasNfc)
@@ -49,6 +51,12 @@ export function PairingSteps({
             icon={icon}
             busy={busy}
             onPress={() => onRead(transport)}
+          />
+          <Button
+            label="Paste the export"
+            variant="link"
+            disabled={busy}
+            onPress={onPaste}
           />
         </>
       }

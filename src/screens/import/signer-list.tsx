@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { IconDisc } from '@src/components/kit/icon-disc'
 import { Page } from '@src/components/kit/page'
 import { Row } from '@src/components/kit/row'
+import { StandInOffer } from '@src/components/practice-parts'
 import { SIGNER_IDS, type SignerId } from '@src/lib/signers/signer-id'
 import { SIGNERS, usableTransports } from '@src/lib/signers/signer-table'
 
@@ -21,6 +22,7 @@ export function SignerList({ hasNfc, onChoose, onBack }: SignerListProps) {
       progress={{ step: 1, of: 3 }}
       onBack={onBack}
     >
+      <StandInOffer />
       <View>
         {SIGNER_IDS.map(id => {
           const { name, kind, pairing } = SIGNERS[id]

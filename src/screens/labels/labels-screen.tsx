@@ -41,7 +41,7 @@ export function LabelsScreen({
     <Page
       title="Labels"
       onBack={onBack}
-      intro={`This wallet has ${count} label${count === 1 ? '' : 's'}. A BIP329 file carries labels and frozen coins to and from Sparrow, Cove and other wallets.`}
+      intro={`This wallet has ${count || 'no'} label${count === 1 ? '' : 's'}. A BIP329 file carries labels and frozen coins to and from Sparrow, Cove and other wallets.`}
     >
       <Notice tone="danger">{error}</Notice>
       {onImportScanned && (
@@ -65,17 +65,18 @@ export function LabelsScreen({
       )}
       <View>
         <Row
-          icon="download"
+          icon="file-plus"
           label="Import a label file"
           detail="An imported label replaces yours, unless it is empty."
           disabled={busy}
           onPress={onImport}
         />
         <Row
-          icon="upload"
+          icon="download"
           label="Save a label file"
           detail="The file is not encrypted, and names your transactions."
           disabled={busy}
+          chevron={false}
           onPress={onSave}
         />
         {onShare && (
@@ -83,6 +84,7 @@ export function LabelsScreen({
             icon="share"
             label="Share a label file"
             disabled={busy}
+            chevron={false}
             onPress={onShare}
           />
         )}

@@ -18,10 +18,7 @@ export function SampleScreen({ onOpen, onBack }: SampleScreenProps) {
   return (
     <Page title="Sample wallet" onBack={onBack}>
       {opening.error ? (
-        <Notice
-          tone="danger"
-          action={{ label: 'Try again', onPress: opening.run }}
-        >
+        <Notice tone="danger" action={{ label: 'Retry', onPress: opening.run }}>
           {opening.error}
         </Notice>
       ) : (

@@ -58,7 +58,7 @@ export function WelcomeScreen({
           {onBack ? 'Add a wallet' : 'Your keys, your bitcoin'}
         </Text>
         <Text tone="muted" center>
-          Keep them on this phone or on a hardware signer. No account, and
+          Keep the keys on this device or on a hardware signer. No account, and
           nothing is sent to us.
         </Text>
       </View>

@@ -4,13 +4,13 @@ import { View } from 'react-native'
 
 import { Button } from '@src/components/kit/button'
 import { Chip } from '@src/components/kit/chips'
-import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
 import { Row } from '@src/components/kit/row'
 import { SwitchRow } from '@src/components/kit/switch-row'
 import { Text } from '@src/components/kit/text'
 import { TextField } from '@src/components/kit/text-field'
+import { LeaveGuard } from '@src/components/leave-guard'
 import { useAction } from '@src/hooks/use-action'
 import { useFingerprint } from '@src/hooks/use-fingerprint'
 import type { Secret } from '@src/lib/bitcoin/master-key'
@@ -51,7 +51,7 @@ export function PhraseImportScreen({
   onBack,
 }: PhraseImportScreenProps) {
   const [showsProblem, setShowsProblem] = useState(false)
-  const [isLeaving, setLeaving] = useState(false)
+
   const continuing = useAction(onContinue)
   const form = useForm({
     defaultValues: {
@@ -88,7 +88,7 @@ export function PhraseImportScreen({
     <Page
       title="Recovery phrase"
       intro="Whoever has these words can spend your coins. They stay on this device, encrypted."
-      onBack={text.trim() && !scanned ? () => setLeaving(true) : onBack}
+      onBack={onBack}
       footer={
         <>
           {suggestions.length > 0 && (
@@ -185,18 +185,9 @@ export function PhraseImportScreen({
           }
         />
       )}
-      <ConfirmSheet
-        visible={isLeaving}
+      <LeaveGuard
+        isActive={count > 0 && !scanned}
         title="Discard these words?"
-        message="What you have typed is not kept."
-        confirmLabel="Discard"
-        cancelLabel="Keep typing"
-        danger
-        onConfirm={() => {
-          setLeaving(false)
-          onBack()
-        }}
-        onClose={() => setLeaving(false)}
       />
     </Page>
   )

@@ -47,22 +47,20 @@ export function PhraseScreen({
     <Page
       {...bar}
       title="Recovery phrase"
-      intro={`Write these ${words.length} words on paper, in order. They bring your bitcoin back if this phone is lost.`}
+      intro={`Write these ${words.length} words on paper, in order. They bring your bitcoin back if this device is lost.`}
       footer={
-        view === 'unseen' ? (
+        view === 'unseen' && (
           <Button
             label="Show phrase"
             icon="eye"
             onPress={() => setView('shown')}
           />
-        ) : (
-          <Button label={continueLabel} onPress={onContinue} />
         )
       }
     >
       <Notice tone="warning">
-        Anyone who sees them can take your bitcoin. Never share them, or
-        photograph them.
+        {view === 'unseen' &&
+          'Anyone who sees them can take your bitcoin. Never share them, or photograph them.'}
       </Notice>
       <PassphraseNotice secret={secret} />
       <WordGrid words={words} masked={!isShown} />
@@ -89,6 +87,14 @@ export function PhraseScreen({
           Copied. The clipboard is emptied after {SECRET_CLIPBOARD_SECONDS}{' '}
           seconds, or once you are back in this app.
         </Notice>
+      )}
+      {/* Not in the footer, where it could hide the last words of a short screen. */}
+      {view !== 'unseen' && (
+        <Button
+          label={continueLabel}
+          className="mt-auto"
+          onPress={onContinue}
+        />
       )}
       <ConfirmSheet
         visible={copy === 'asking'}

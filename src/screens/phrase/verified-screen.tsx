@@ -7,7 +7,7 @@ export function VerifiedScreen({ onDone }: { onDone: () => void }) {
     <Page footer={<Button label="Done" onPress={onDone} />}>
       <DoneView
         title="Phrase verified"
-        message="Keep your copy somewhere safe and dry, away from this phone."
+        message="Keep your copy somewhere safe and dry, away from this device."
       />
     </Page>
   )

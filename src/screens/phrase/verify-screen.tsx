@@ -86,7 +86,7 @@ export function VerifyScreen({
       <ConfirmSheet
         visible={isSkipping}
         title="Skip the check?"
-        message="If this phone is lost and your copy of the phrase is missing or wrong, nobody can bring your bitcoin back. You can verify it later in the wallet’s settings."
+        message="If this device is lost and your copy of the phrase is missing or wrong, nobody can bring your bitcoin back. You can verify it later in the wallet’s settings."
         confirmLabel="Skip"
         busy={skipping.busy}
         error={skipping.error}

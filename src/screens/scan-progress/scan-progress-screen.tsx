@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { Amount } from '@src/components/kit/amount'
 import { Button } from '@src/components/kit/button'
+import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
 import { IconButton } from '@src/components/kit/icon-button'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
@@ -65,6 +66,7 @@ export function ScanProgressScreen({
   const { phase, reports, isPhrase, error } = progress
   const [leftOut, setLeftOut] = useState<Account[]>([])
   const [picked, setPicked] = useState<Account>()
+  const [isCancelling, setCancelling] = useState(false)
 
   const found = reports.filter(
     ({ account, hasHistory }) => hasHistory || walletNameOf(account),
@@ -96,9 +98,18 @@ export function ScanProgressScreen({
   return (
     <Page
       title={TITLES[phase]}
+      intro={
+        phase === 'ready'
+          ? 'The scan asks a server which addresses have been used. Nothing is sent until you start it.'
+          : undefined
+      }
       onBack={on.onBack}
       right={
-        <IconButton icon="x" label="Cancel import" onPress={on.onCancel} />
+        <IconButton
+          icon="x"
+          label="Cancel import"
+          onPress={isPhrase ? () => setCancelling(true) : on.onCancel}
+        />
       }
       footer={
         <>
@@ -166,6 +177,16 @@ export function ScanProgressScreen({
           ? 'You can leave this screen. The scan goes on until the app locks.'
           : origin && `Fingerprint ${origin.fingerprint}`}
       </Text>
+      <ConfirmSheet
+        danger
+        visible={isCancelling}
+        title="Cancel this import?"
+        message="The words that you entered are not kept."
+        confirmLabel="Discard"
+        cancelLabel="Keep importing"
+        onConfirm={on.onCancel}
+        onClose={() => setCancelling(false)}
+      />
     </Page>
   )
 }

@@ -87,7 +87,7 @@ export function SecurityScreen(props: SecurityScreenProps) {
           <SwitchRow
             icon="fingerprint"
             label="Biometrics"
-            detail="Unlock and approve with any fingerprint or face that this phone knows"
+            detail="Unlock and approve with any fingerprint or face that this device knows"
             value={props.hasBiometrics}
             onChange={isOn => run(() => props.onBiometrics(isOn))}
           />

@@ -34,7 +34,7 @@ export function Available({ funds, chosen }: AvailableProps) {
   }, [funds, chosen])
   const holds = HOLDS.filter(([hold]) => funds.heldSats[hold] > 0)
   return (
-    <View className="min-w-[130px] flex-1">
+    <View className="max-w-full grow">
       <Text variant="caption" tone="muted">
         {chosen.length > 0 ? 'In the chosen coins' : 'Spendable'}
       </Text>

@@ -47,7 +47,7 @@ export function PasteSheet({ amount }: { amount: AmountEntry }) {
         ) : (
           <AmountChoices choices={pasted ?? []} onChoose={accept} />
         )}
-        <Button label="Cancel" variant="link" onPress={dismissPaste} />
+        <Button label="Cancel" variant="secondary" onPress={dismissPaste} />
       </View>
     </Sheet>
   )

@@ -67,7 +67,7 @@ export function PrivacyScreen(props: PrivacyScreenProps) {
         <Row
           icon="eye"
           label="What it can learn"
-          detail="Your IP address, when you open the app, and your wallets' addresses, used and unused. From those: your balances, your payments, and that the wallets belong together."
+          detail="Your IP address, when you open the app, and your wallets’ addresses, used and unused. From those: your balances, your payments, and that the wallets belong together."
         />
         <Row
           icon="eye-off"

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
+import { NETWORK_OPTIONS } from '@src/components/account-options'
 import { Button } from '@src/components/kit/button'
 import { ChoiceRow } from '@src/components/kit/choice-row'
 import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
@@ -11,7 +12,7 @@ import { SectionTitle } from '@src/components/kit/section-title'
 import { Text } from '@src/components/kit/text'
 import { TextField } from '@src/components/kit/text-field'
 import type { ServerForm } from '@src/hooks/use-server-form'
-import { NETWORK_IDS, NETWORKS, type NetworkId } from '@src/lib/bitcoin/network'
+import { NETWORKS, type NetworkId } from '@src/lib/bitcoin/network'
 import {
   type ChainServer,
   isEncrypted,
@@ -21,11 +22,6 @@ import {
 } from '@src/lib/chain/server'
 
 import { describeServer } from './server-words'
-
-const NETWORK_OPTIONS = NETWORK_IDS.map(value => ({
-  value,
-  label: NETWORKS[value].label,
-}))
 
 interface ServerScreenProps {
   network: NetworkId
@@ -125,9 +121,10 @@ export function ServerScreen(props: ServerScreenProps) {
       />
       <ConfirmSheet
         visible={unknownKey !== null}
-        title="Trust this server's key?"
-        message="No authority vouches for this server's certificate, which is usual for one at home. Compare this SHA-256 fingerprint with that of the server's public key. Afterwards, no other key is accepted."
+        title="Trust this server’s key?"
+        message="No authority vouches for this server’s certificate, which is usual for one at home. Compare this SHA-256 fingerprint with that of the server’s public key. Afterwards, no other key is accepted."
         confirmLabel="Trust this key"
+        danger={form.isKeyChanged}
         onConfirm={form.trustKey}
         onClose={form.distrustKey}
       >

@@ -3,7 +3,7 @@ import { Steps } from '@src/components/kit/steps'
 import type { OutgoingFile } from '@src/lib/files'
 
 const STEPS = [
-  'Save the backup file somewhere other than this phone.',
+  'Save the backup file somewhere other than this device.',
   'Write down the backup key from the back of the card. The file opens only with it.',
   'Keep the two apart. Together they can spend your coins, without the card or its PIN.',
 ]

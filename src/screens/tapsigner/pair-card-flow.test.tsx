@@ -19,8 +19,8 @@ jest.mock('@src/lib/signers/tapsigner/card-crypto', () => ({
   FACTORY_KEY: require('../../../tools/signer/simulated-card')
     .SIMULATED_ROOT_KEY,
 }))
+jest.mock('@src/hooks/use-back-guard', () => ({ useBackGuard() {} }))
 jest.mock('@src/platform/files', () => ({ saveFile: jest.fn() }))
-jest.mock('@src/components/server-notice', () => ({ ServerNotice: () => null }))
 
 test('a blank card is checked, set up, backed up and given a new PIN', async () => {
   const card = (field.target = new SimulatedCard())
@@ -69,7 +69,7 @@ test('a blank card is checked, set up, backed up and given a new PIN', async () 
   await shown('The card has its new PIN.')
   expect(card.cvc).toBe('24680135')
 
-  await press('Add wallet')
+  await press('Continue')
   await waitFor(() => expect(onAdd).toHaveBeenCalled())
   expect(onAdd.mock.calls[0][0].origin.path).toBe('m/84h/0h/0h')
 })

@@ -72,6 +72,7 @@ export function PairCardFlow({
     <CardPairedScreen
       progress={step(4)}
       account={account}
+      isJustBackedUp={isBackedUp}
       onChangeCvc={(cvc, newCvc) => onChangeCvc(account.origin, cvc, newCvc)}
       onAdd={() => onAdd(account)}
       onBack={backup ? () => setBackedUp(false) : onLeave}

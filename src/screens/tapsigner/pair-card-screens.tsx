@@ -9,7 +9,7 @@ import { DetailRow } from '@src/components/kit/detail-row'
 import { EmptyState } from '@src/components/kit/empty-state'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
-import { ServerNotice } from '@src/components/server-notice'
+import { LeaveGuard } from '@src/components/leave-guard'
 import { useAction } from '@src/hooks/use-action'
 import { ADDRESS_TYPES, RECEIVE } from '@src/lib/bitcoin/account'
 import { deriveAddress } from '@src/lib/bitcoin/derive'
@@ -126,18 +126,27 @@ export function BackUpCardScreen({
         checked={hasKey}
         onPress={() => setHasKey(!hasKey)}
       />
+      <LeaveGuard
+        isActive={!isHandedOver}
+        title="Discard this backup?"
+        message="You have not saved it. The card counts it as made, so pairing will not offer it again."
+        stayLabel="Keep it"
+      />
     </Page>
   )
 }
 
 interface CardPairedScreenProps extends StepProps {
   account: CardAccount
+  /** False when the card said that it had been backed up before. */
+  isJustBackedUp: boolean
   onChangeCvc: (cvc: string, newCvc: string) => Promise<void>
   onAdd: () => unknown
 }
 
 export function CardPairedScreen({
   account,
+  isJustBackedUp,
   onChangeCvc,
   onAdd,
   ...page
@@ -153,10 +162,16 @@ export function CardPairedScreen({
       footer={
         <>
           <Notice tone="danger">{add.error}</Notice>
-          <Button label="Add wallet" busy={add.busy} onPress={add.run} />
+          <Button label="Continue" busy={add.busy} onPress={add.run} />
         </>
       }
     >
+      {!isJustBackedUp && (
+        <Notice tone="warning" title="Do you have this card’s backup file?">
+          It was backed up before. If that file is not at hand, make another in
+          the wallet’s settings, under TAPSIGNER, before you receive.
+        </Notice>
+      )}
       <View>
         <DetailRow label="Fingerprint">{account.origin.fingerprint}</DetailRow>
         <DetailRow label="Path">{account.origin.path}</DetailRow>
@@ -177,7 +192,7 @@ export function CardPairedScreen({
           holds the card can spend.
         </Notice>
       )}
-      <ServerNotice network={account.network} />
+
       <CvcSheet
         withNewCvc
         visible={isAsking}

@@ -13,7 +13,8 @@
       <h1>Stand-in signer</h1>
       <p>
         Plays a hardware signer for the practice chain. Its keys are public:
-        never use them for real coins.
+        never use them for real coins. Keep it in a window beside the wallet,
+        which locks when its tab is hidden.
       </p>
       <div class="row">
         <label
@@ -29,27 +30,37 @@
     <main>
       <section aria-labelledby="pair-title">
         <h2 id="pair-title"><span>1</span> Pair</h2>
-        <p>In the wallet, choose Import, then scan, paste or open this.</p>
-        <canvas id="pairing-code" role="img" aria-label="Pairing code"></canvas>
+        <p>
+          Copy the descriptor. In the wallet, choose Import or pair a signer,
+          Hardware signer, Other signer, then Paste the export. The code and the
+          file serve too.
+        </p>
+        <div class="row">
+          <button id="copy-descriptor" class="primary">Copy descriptor</button>
+          <button id="save-pairing">Save export file</button>
+        </div>
+
         <dl>
           <dt>Fingerprint</dt>
           <dd id="fingerprint"></dd>
           <dt>First address</dt>
           <dd id="first-address"></dd>
         </dl>
+        <canvas id="pairing-code" role="img" aria-label="Pairing code"></canvas>
         <label
           >Descriptor <textarea id="descriptor" rows="5" readonly></textarea>
         </label>
-        <div class="row">
-          <button id="copy-descriptor">Copy descriptor</button>
-          <button id="save-pairing">Save export file</button>
-        </div>
       </section>
       <section aria-labelledby="sign-title">
         <h2 id="sign-title"><span>2</span> Sign</h2>
         <p id="error" role="alert" hidden></p>
         <div id="load">
-          <p>Build a payment in the wallet, then bring its PSBT here.</p>
+          <p>
+            In the wallet, get coins from the Faucet and send some. On the
+            signing screen choose Copy PSBT, and paste it here. Any address of
+            the practice chain can be paid, such as
+            <code>bcrt1qw508d6qejxtdg4y5r3zarvary0c5xw7kygt080</code>
+          </p>
           <video id="video" muted playsinline hidden></video>
           <progress
             id="progress"
@@ -79,13 +90,16 @@
           <button id="sign" class="primary">Sign</button>
         </div>
         <div id="reply" hidden>
-          <p>Signed. Scan, paste or open this in the wallet.</p>
+          <p>
+            Signed. Copy the reply, and choose Paste reply in the wallet. The
+            code and the file serve too.
+          </p>
           <canvas id="reply-code" role="img" aria-label="Reply code"></canvas>
           <label
             >Reply <textarea id="reply-text" rows="3" readonly></textarea>
           </label>
           <div class="row">
-            <button id="copy-reply">Copy reply</button>
+            <button id="copy-reply" class="primary">Copy reply</button>
             <button id="save-reply">Save signed file</button>
           </div>
         </div>

@@ -2,7 +2,7 @@ import { type ScannedPsbt, unspell } from '../codes'
 import { type ScriptId, SCRIPTS } from '../keys'
 import { type MannerId, MANNERS } from '../manners'
 import { type SignerFile, StandIn } from '../stand-in'
-import { download, element, showFrames, watchCamera } from './widgets'
+import { copy, download, element, showFrames, watchCamera } from './widgets'
 
 const STEPS = ['load', 'review', 'reply'] as const
 
@@ -129,11 +129,9 @@ on('sign', 'click', () => {
 })
 on('save-reply', 'click', () => download(signer.replyFiles(request.file)[0]!))
 on('save-pairing', 'click', () => download(signer.pairingFile()))
-on('copy-descriptor', 'click', () =>
-  navigator.clipboard.writeText(signer.descriptor),
-)
+on('copy-descriptor', 'click', () => copy(signer.descriptor, 'copy-descriptor'))
 on('copy-reply', 'click', () =>
-  navigator.clipboard.writeText(textArea('reply-text').value),
+  copy(textArea('reply-text').value, 'copy-reply'),
 )
 on('restart', 'click', () => showStep('load'))
 on('manner', 'change', showSigner)

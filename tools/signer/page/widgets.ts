@@ -5,6 +5,7 @@ import type { SignerFile } from '../stand-in'
 
 const FRAME_MS = 300
 const LOOK_MS = 80
+const COPIED_MS = 2000
 
 export const element = <Type extends HTMLElement = HTMLElement>(id: string) =>
   document.getElementById(id) as Type
@@ -25,6 +26,15 @@ export function showFrames(id: string, frames: string[]): void {
     })
   void draw()
   if (frames.length > 1) animations.set(id, window.setInterval(draw, FRAME_MS))
+}
+
+/** Says so on the button for a moment. */
+export async function copy(text: string, buttonId: string): Promise<void> {
+  await navigator.clipboard.writeText(text)
+  const button = element(buttonId)
+  const label = (button.dataset.label ??= button.textContent)
+  button.textContent = 'Copied'
+  window.setTimeout(() => (button.textContent = label), COPIED_MS)
 }
 
 export function download({ name, content }: SignerFile): void {

@@ -33,6 +33,7 @@ export default function PairSignerRoute() {
         failure={reader.failure}
         busy={reader.busy}
         onRead={transport => readBy[transport]()}
+        onPaste={reader.paste}
         onBack={goBack}
       />
       <TapSheet />

@@ -78,7 +78,7 @@ export const Notices = () => (
     <Notice
       tone="warning"
       title="Not backed up"
-      action={{ label: 'Back up now', onPress: ignore }}
+      action={{ label: 'Back up the phrase', onPress: ignore }}
     >
       Without the recovery phrase, a lost phone means lost coins.
     </Notice>

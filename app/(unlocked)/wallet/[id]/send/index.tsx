@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 
-import { ConfirmSheet } from '@src/components/kit/confirm-sheet'
+import { LeaveGuard } from '@src/components/leave-guard'
 import { useGoBack } from '@src/hooks/use-go-back'
-import { useLeaveQuestion } from '@src/hooks/use-leave-question'
 import { useSendFlow } from '@src/hooks/use-send-flow'
 import { useRouteWallet } from '@src/hooks/use-wallets'
 import type { EarlierTry } from '@src/lib/spend/earlier-try'
@@ -19,7 +18,6 @@ export default function RecipientRoute() {
   const { to, sats, label, coins } = useLocalSearchParams<Params>()
   const [earlier, setEarlier] = useState<EarlierTry | null>(null)
   const isTyped = !!(flow.to.address || flow.to.label || flow.amount.text)
-  const question = useLeaveQuestion(isTyped && !flow.commit.busy)
 
   const prefill = useEffectEvent(() => {
     if (coins) flow.setChosen(String(coins).split(','))
@@ -58,14 +56,9 @@ export default function RecipientRoute() {
         onChoose={proceed}
         onClose={() => setEarlier(null)}
       />
-      <ConfirmSheet
-        visible={question.isAsked}
-        title="Leave this payment?"
-        message="What you have entered is not kept."
-        confirmLabel="Leave"
-        cancelLabel="Keep editing"
-        onConfirm={question.leave}
-        onClose={question.stay}
+      <LeaveGuard
+        isActive={isTyped && !flow.commit.busy}
+        title="Discard this payment?"
       />
     </>
   )

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { useBackGuard } from '@src/hooks/use-back-guard'
 import { useGoBack } from '@src/hooks/use-go-back'
 import { useRevealedSecret } from '@src/hooks/use-revealed-secret'
 import { useRouteWallet } from '@src/hooks/use-wallets'
@@ -14,6 +15,7 @@ export default function VerifyLaterRoute() {
   const goBack = useGoBack(`/wallet/${wallet.id}/settings`)
   const { secret, reveal } = useRevealedSecret(wallet, 'Back up the wallet')
   const [step, setStep] = useState<'write' | 'verify' | 'done'>('write')
+  useBackGuard(step === 'verify', () => setStep('write'))
 
   if (!secret) {
     return <RevealScreen title="Back up" reveal={reveal} onBack={goBack} />

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { Scanner } from '@src/components/scanner'
 import { SpendDone } from '@src/components/spend-done'
 import { TapSheet } from '@src/components/tap-sheet'
+import { useBackGuard } from '@src/hooks/use-back-guard'
 import { useBrightScreen } from '@src/hooks/use-bright-screen'
 import { useDraft, useDrafts } from '@src/hooks/use-drafts'
 import { useExportedPsbt } from '@src/hooks/use-exported-psbt'
@@ -124,6 +125,7 @@ function SignHub({
   })
   const dispatch = useScanDispatch(id)
   useBrightScreen(transport === 'qr' && !isScanning)
+  useBackGuard(isScanning, () => setScanning(false))
 
   // Only this draft is tried, so another draft's reply is always a mismatch here.
   const onReply = (reply: Classified) =>

@@ -1,0 +1,335 @@
+import { StandIn } from '../tools/signer/stand-in'
+import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { audit, SMALL_PHONE } from './support/audit'
+import { addAuthenticator, turnOnBackup } from './support/backup-steps'
+import { expect, test } from './support/fixtures'
+import { addFound, importPhrase, runScan } from './support/import-steps'
+import { confirmPin, setPin, unlock } from './support/lock-steps'
+import { chooseSigner, enterKey, openFile } from './support/pairing-steps'
+import {
+  beginSend,
+  openReview,
+  PAYEE,
+  prepareDraft,
+  typeAmount,
+} from './support/send-steps'
+import {
+  answerQuiz,
+  beginSetup,
+  choose,
+  showPhrase,
+} from './support/setup-steps'
+import { copyPsbt, pasteReply } from './support/signer-steps'
+import { clearTable } from './support/storage-steps'
+import { address, pickPriceFile, preview } from './support/tax-steps'
+import {
+  balance,
+  coins,
+  openTab,
+  shownAddress,
+  transactions,
+} from './support/wallet-steps'
+
+// Every route and the main sheets, on a small phone, with the longest name and nearly all the bitcoin there is.
+const LONG_NAME = 'Grandmother’s Weihnachtsgeschenksparbuch'
+const FORTUNE = 2_099_999_912_345_678
+const SMALL_COIN = 123_456
+
+test.use({ viewport: SMALL_PHONE })
+test.beforeEach(() => test.setTimeout(process.env.SHOTS ? 900_000 : 300_000))
+
+const press = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click()
+const back = page => press(page, 'Back')
+
+async function stop(page, heading, name) {
+  await expect(
+    page.getByRole('heading', { name: heading, exact: true }).last(),
+  ).toBeVisible()
+  await audit(page, name)
+}
+
+/** Opens a page by its button, checks it, and comes back. */
+async function visit(page, button, heading, name) {
+  await press(page, button)
+  await stop(page, heading, name)
+  await back(page)
+}
+
+/** The same for a sheet. */
+async function peek(page, button, name) {
+  await press(page, button)
+  const sheet = page.getByRole('dialog')
+  await expect(sheet.getByRole('heading').first()).toBeInViewport()
+  await audit(page, name)
+  await press(sheet, 'Close')
+  await expect(sheet).toBeHidden()
+}
+
+async function rename(page) {
+  await press(page, 'Manage')
+  await press(page, /Rename$/)
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME)
+  await press(page, 'Save')
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await back(page)
+}
+
+function payFortune({ ledger }, addressAt) {
+  ledger.pay(addressAt(0), FORTUNE)
+  ledger.mine({ time: new Date('2010-03-02T12:00Z') })
+  ledger.pay(addressAt(1), SMALL_COIN)
+  ledger.mine()
+}
+
+/** Ends on the page of a hot wallet with two coins. */
+async function openRichWallet(page, practice) {
+  payFortune(practice, index => address(0, index))
+  await beginSetup(page, 'Import or pair a signer')
+  await importPhrase(page, TEST_PHRASE)
+  await expect(balance(page)).toHaveText('20,999,999.12469134 BTC')
+  await rename(page)
+}
+
+test('set-up, an empty wallet and the lock', async ({ page }) => {
+  await page.goto('/no-such-page')
+  await stop(page, 'There is no such page', 'not-found')
+  await press(page, 'Go to the start')
+  await stop(page, 'Your keys, your bitcoin', 'welcome')
+  await press(page, 'Create a wallet')
+  await stop(page, 'Choose a PIN', 'set-pin')
+  await setPin(page)
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME)
+  await stop(page, 'Create a wallet', 'create')
+  await peek(page, /^Address type/, 'create-address-type')
+  await press(page, 'Continue')
+  const words = await showPhrase(page)
+  await stop(page, 'Recovery phrase', 'create-phrase')
+  await press(page, 'Continue')
+  await stop(page, 'Verify your phrase', 'create-verify')
+  await peek(page, 'Skip for now', 'create-skip')
+  await press(page, 'Skip for now')
+  await press(page, 'Skip')
+  await stop(page, 'Home', 'home-not-backed-up')
+  await visit(page, 'Add wallet', 'Add a wallet', 'add-wallet')
+
+  await press(page, /Hot/)
+  await stop(page, 'No transactions yet', 'wallet-empty')
+  await press(page, 'Back up the phrase')
+  await stop(page, 'Make sure that nobody is watching', 'reveal')
+  await press(page, 'Continue')
+  await stop(page, 'Back up the wallet', 'pin-sheet')
+  await confirmPin(page)
+  await showPhrase(page)
+  await press(page, 'Continue')
+  await answerQuiz(page, words)
+  await press(page, 'Verify')
+  await stop(page, 'Phrase verified', 'verified')
+
+  await page.reload()
+  await stop(page, 'Enter your PIN', 'lock')
+  await peek(page, 'Forgot it?', 'lock-help')
+  await clearTable(page, 'rows')
+  await page.reload()
+  await stop(page, 'Keys from an earlier install', 'trouble')
+  await peek(page, 'Erase and start again', 'trouble-erase')
+  await press(page, 'Recover with my PIN')
+  await unlock(page)
+  await stop(page, 'Some saved data could not be read', 'recovered')
+})
+
+test('import, pairing and signing', async ({ page, practice }) => {
+  const signer = new StandIn()
+  payFortune(practice, index => signer.address(index))
+  await beginSetup(page, 'Import or pair a signer')
+  await stop(page, 'Import a wallet', 'import')
+  await visit(page, /^SeedQR/, 'Scan a SeedQR', 'import-seed-qr')
+  await press(page, /^Recovery phrase/)
+  await page.getByRole('textbox', { name: 'Words, in order' }).fill('zoo ab')
+  await stop(page, 'Recovery phrase', 'import-phrase')
+  await back(page)
+  await stop(page, 'Discard these words?', 'import-phrase-discard')
+  await press(page, 'Discard')
+  await press(page, /^Xpub or descriptor/)
+  await enterKey(page, 'nonsense')
+  await expect(page.getByRole('alert')).toBeVisible()
+  await audit(page, 'import-key')
+  await enterKey(page, testAccount().xpub)
+  await stop(page, 'Check this wallet', 'import-bare-key')
+  await back(page)
+  await back(page)
+  await visit(page, /^Hardware signer/, 'Choose your signer', 'pair-list')
+  await chooseSigner(page, 'Other signer')
+  await audit(page, 'pair-steps')
+  await page.getByRole('radio', { name: 'File' }).click()
+  await openFile(page, 'Open the file', signer.descriptor)
+  await stop(page, 'Compare with your signer', 'pair-compare')
+  await press(page, 'They match')
+  await stop(page, 'Find your coins', 'scan-ready')
+  await runScan(page)
+  await audit(page, 'scan-complete')
+  await addFound(page)
+  await rename(page)
+
+  await prepareDraft(page, { sats: FORTUNE - 1e9, rate: 2, note: LONG_NAME })
+  const psbt = await copyPsbt(page)
+  await audit(page, 'sign-qr')
+  await peek(page, 'Discard payment', 'sign-discard')
+  await peek(page, /^Fingerprint/, 'sign-fingerprint')
+  await visit(page, 'Scan reply', 'Scan the reply', 'sign-scan')
+  await page.getByRole('radio', { name: 'File' }).click()
+  await audit(page, 'sign-file')
+  await choose(page, /^Signer/, 'TAPSIGNER')
+  await stop(page, 'Sign with TAPSIGNER', 'sign-card-without-nfc')
+  await back(page)
+  await expect(page.getByRole('tab', { name: 'Coins' })).toBeVisible()
+  await audit(page, 'wallet-with-draft')
+  await press(page, 'Manage')
+  await visit(page, 'TAPSIGNER', 'This device has no NFC', 'card-without-nfc')
+  await back(page)
+  await press(page, /Waiting for a signature/)
+  await choose(page, /^Signer/, 'Other signer')
+  await pasteReply(page, signer.sign(psbt, 'full'))
+  await stop(page, 'Ready to send', 'sign-ready')
+  await peek(page, 'Export signed transaction', 'sign-export')
+})
+
+test('a wallet and a payment', async ({ page, practice }) => {
+  await openRichWallet(page, practice)
+  await audit(page, 'wallet')
+  await peek(page, /switch wallet$/, 'wallet-switch')
+  await visit(page, 'Scan', 'Scan', 'scan')
+  await transactions(page).last().click()
+  await stop(page, 'Received', 'transaction')
+  await peek(page, /^Cost/, 'transaction-cost')
+  await back(page)
+  await openTab(page, 'Coins')
+  await coins(page).last().getByRole('checkbox').click()
+  await audit(page, 'coins')
+  await press(coins(page).last(), 'Label or freeze')
+  await stop(page, 'Coin', 'coin-sheet')
+  await press(page, 'Close')
+  await openTab(page, 'Receive')
+  await expect(shownAddress(page)).toBeVisible()
+  await audit(page, 'receive')
+  await peek(page, 'Amount and label', 'receive-request')
+  practice.ledger.pay(await shownAddress(page).textContent(), SMALL_COIN)
+  await peek(page, 'Use this address again', 'receive-reuse')
+  await audit(page, 'receive-paid')
+  await openTab(page, 'Transactions')
+
+  await press(page, 'Send')
+  await page.getByRole('textbox', { name: 'Recipient address' }).fill('bc1no')
+  await stop(page, 'Send', 'send-recipient')
+  await visit(page, 'Scan', 'Scan an address', 'send-scan')
+  await page.getByRole('textbox', { name: 'Recipient address' }).clear()
+  await back(page)
+  await beginSend(page, { to: PAYEE, note: LONG_NAME })
+  await typeAmount(page, '20999000.12345678', 'BTC')
+  await stop(page, 'Amount', 'send-amount')
+  await peek(page, /^Fee /, 'send-fee')
+  await peek(page, /^Coins/, 'send-coins')
+  await page.evaluate(() => navigator.clipboard.writeText('0.001 BTC'))
+  await peek(page, 'Paste', 'send-paste')
+  await openReview(page)
+  await audit(page, 'send-review')
+  await press(page, 'Sign and send')
+  await confirmPin(page)
+  await stop(page, 'Sent', 'send-done')
+  await press(page, 'View transaction')
+  await expect(page.getByTestId('txid')).toBeVisible()
+  await audit(page, 'transaction-pending')
+  await visit(page, 'Speed up', 'Speed up', 'speed-up')
+})
+
+test('a wallet’s settings', async ({ page, practice }) => {
+  await openRichWallet(page, practice)
+  await press(page, 'Manage')
+  await stop(page, 'Wallet settings', 'wallet-settings')
+  await peek(page, /Rename$/, 'wallet-rename')
+  await peek(page, /^Rescan/, 'wallet-rescan')
+  await peek(page, 'Delete wallet', 'wallet-delete')
+  await visit(page, 'Labels', 'Labels', 'labels')
+  await press(page, 'Xpub and descriptor')
+  await stop(page, 'Export key', 'keys')
+  await peek(page, /^Form/, 'keys-form')
+  await press(page, 'Enlarge')
+  await expect(page).toHaveURL(/keys\/code/)
+  await audit(page, 'keys-large')
+  await back(page)
+  await back(page)
+  await visit(page, /^Address type/, 'Address type or account', 'account')
+  for (const [secret, name] of [
+    ['Recovery phrase', 'show-phrase'],
+    ['SeedQR', 'show-seed-qr'],
+  ]) {
+    await press(page, secret)
+    await press(page, 'Continue')
+    await confirmPin(page)
+    await stop(page, secret, name)
+    await back(page)
+  }
+  await press(page, 'Addresses')
+  await stop(page, 'Addresses', 'addresses')
+  await visit(page, 'Receive address 0, used', /been used/, 'address-used')
+  await visit(page, 'Receive address 2, unused', /address 2/, 'address')
+  await press(page, 'Is this address mine?')
+  await page.getByRole('textbox', { name: 'Address' }).fill(address(1, 3))
+  await press(page, 'Check')
+  await expect(page.getByText('Yes, it is')).toBeVisible()
+  await audit(page, 'check-address')
+})
+
+test('home, export and settings', async ({ page, context, practice }) => {
+  await openRichWallet(page, practice)
+  await back(page)
+  await stop(page, 'Home', 'home')
+  await openTab(page, 'Export')
+  await choose(page, 'Period', 'All time')
+  await expect(preview(page)).toContainText('2 rows')
+  await audit(page, 'export')
+  await peek(page, /^Wallet /, 'export-wallets')
+  await peek(page, 'Fill in prices', 'export-missing-prices')
+  await preview(page).getByRole('group').scrollIntoViewIfNeeded()
+  await audit(page, 'export-preview')
+  await choose(page, 'Period', 'Custom range')
+  await audit(page, 'export-range')
+
+  await openTab(page, 'Settings')
+  await stop(page, 'Settings', 'settings')
+  await peek(page, /^Currency/, 'settings-currency')
+  await visit(page, 'Privacy', 'Privacy', 'privacy')
+  await visit(page, 'Server', 'Server', 'server')
+  await visit(page, 'About', 'About', 'about')
+  await press(page, 'Prices')
+  await stop(page, 'Prices', 'prices')
+  await peek(page, 'Type a price', 'prices-type')
+  await pickPriceFile(page, `${LONG_NAME}.csv`, 'Date,Close USD\n2010-03-02,5')
+  await stop(page, 'Check what was read', 'prices-preview')
+  await press(page, 'Close')
+  await back(page)
+  await press(page, 'Security')
+  await stop(page, 'Security', 'security')
+  await peek(page, /^Wipe PIN/, 'security-wipe')
+  await back(page)
+
+  await context.setOffline(true)
+  await openTab(page, 'Home')
+  await expect(page.getByText('Last updated').last()).toBeAttached()
+  await audit(page, 'home-offline')
+})
+
+test('backup and restore', async ({ page, practice }) => {
+  await addAuthenticator(page)
+  await openRichWallet(page, practice)
+  await back(page)
+  await turnOnBackup(page)
+  await expect(page.getByText(/^Last archive/)).toBeVisible()
+  await audit(page, 'backup')
+  await press(page, 'Restore from backup')
+  await stop(page, 'Restore', 'restore')
+  await press(page, /^This device/)
+  await stop(page, 'Wallets found', 'restore-pick')
+  await press(page, 'Restore 1 wallet')
+  await stop(page, 'Restored', 'restore-done')
+})

@@ -1,0 +1,65 @@
+import { expect, test } from './support/fixtures'
+import { confirmPin, unlock } from './support/lock-steps'
+import { reviewPayment } from './support/send-steps'
+import { beginSetup, createWallet } from './support/setup-steps'
+import { fund, openTab, openWallet } from './support/wallet-steps'
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+// Playwright's own goBack would wait for a move that the app may hold up.
+const goBack = page => page.evaluate(() => history.back())
+const expectHeading = (page, name) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible()
+
+test('the browser’s Back asks before typed words are lost', async ({
+  page,
+}) => {
+  await beginSetup(page, 'Import or pair a signer')
+  await button(page, /^Recovery phrase/).click()
+  const words = page.getByRole('textbox', { name: 'Words, in order' })
+  await words.fill('zoo zoo')
+  await goBack(page)
+  await button(page, 'Keep editing').click()
+  await expect(words).toHaveValue('zoo zoo')
+  await expect(page).toHaveURL(/import\/phrase/)
+  await goBack(page)
+  await button(page, 'Discard').click()
+  await expectHeading(page, 'Import a wallet')
+  await goBack(page)
+  await expectHeading(page, 'Your keys, your bitcoin')
+})
+
+test('the browser’s history retraces the steps, and shows nothing once locked', async ({
+  page,
+  practice,
+}) => {
+  await createWallet(page)
+  await openTab(page, 'Settings')
+  await button(page, 'Security').click()
+  await button(page, 'Change PIN').click()
+  await confirmPin(page)
+  await expectHeading(page, /^Choose a/)
+  await goBack(page)
+  await expectHeading(page, 'Security')
+  await goBack(page)
+  await expectHeading(page, 'Settings')
+
+  await openTab(page, 'Home')
+  await openWallet(page)
+  await fund(page, practice, 100_000)
+  await reviewPayment(page, { sats: 30_000 })
+  await goBack(page)
+  await expect(page.getByRole('textbox', { name: /^Amount/ })).toHaveValue(
+    '30000',
+  )
+  await page.goForward()
+  await expectHeading(page, 'Review')
+
+  await page.reload()
+  await expectHeading(page, 'Enter your PIN')
+  await goBack(page)
+  await expectHeading(page, 'Enter your PIN')
+  await unlock(page)
+  await expectHeading(page, 'Home')
+  await goBack(page)
+  await expectHeading(page, 'Home')
+})
