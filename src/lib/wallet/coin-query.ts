@@ -1,5 +1,5 @@
 import { coinLabel, isFrozen, type Labels } from '../labels/labels'
-import { inOrder, type Order, parseSearch } from './search'
+import { inOrder, type Order, parseSearch, sortedBy } from './search'
 import type { Coin } from './view'
 
 export type CoinFilter = 'all' | 'spendable' | 'frozen' | 'pending' | 'labelled'
@@ -7,7 +7,7 @@ export type CoinFilter = 'all' | 'spendable' | 'frozen' | 'pending' | 'labelled'
 export const sortCoins = (coins: readonly Coin[], order: Order) =>
   inOrder(
     order === 'newest' || order === 'oldest'
-      ? [...coins].sort((a, b) => a.confirmations - b.confirmations)
+      ? sortedBy(coins, coin => coin.confirmations)
       : coins,
     order,
     coin => coin.sats,

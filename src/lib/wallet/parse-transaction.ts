@@ -17,10 +17,15 @@ const NO_TXID = '0'.repeat(64)
 export function parseTransaction(hex: string): ParsedTransaction {
   let at = 8
   const take = (bytes: number) => hex.slice(at, (at += bytes * 2))
-  const takeReversed = (bytes: number) =>
-    take(bytes).match(/../g)!.reverse().join('')
-  const takeNumber = (bytes: number) =>
-    parseInt(bytes === 1 ? take(1) : takeReversed(bytes), 16)
+  // Plain loops: on Hermes, splitting by a pattern took half the time of opening a wallet.
+  const takeReversed = (bytes: number) => {
+    let reversed = ''
+    for (const end = at + bytes * 2; at < end; at += 2) {
+      reversed = hex.slice(at, at + 2) + reversed
+    }
+    return reversed
+  }
+  const takeNumber = (bytes: number) => parseInt(takeReversed(bytes), 16)
   const takeSize = () => {
     const first = takeNumber(1)
     return first < 0xfd ? first : takeNumber(2 ** (first - 0xfc))
