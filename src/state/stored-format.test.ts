@@ -115,6 +115,16 @@ test('backup goes on under its passkey, and a deletion reaches the old archive',
   await backUp()
 })
 
+test('after a reinstall, the keychain alone brings the wallets back', async () => {
+  phone.rows.clear()
+  await reopenTestSession()
+  const [hot, cold] = getWallets()
+  expect([hot.name, cold.name]).toEqual(['Savings', 'Cold'])
+  expect(await withSecret(hot.secretId, 'Show', s => s.phrase)).toBe(
+    TEST_PHRASE,
+  )
+})
+
 test('the emergency PINs still work', async () => {
   await reopenTestSession(PINS.decoy)
   expect(getWallets()).toMatchObject([{ name: 'Pocket money' }])

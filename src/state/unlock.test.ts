@@ -21,6 +21,8 @@ import {
   unlockTestSession,
 } from '../../tools/testing/test-session'
 import { upkeepRecord } from '../lib/vault/upkeep'
+import { walletsRecord } from '../lib/wallet/wallet'
+import { cryptoSuite } from '../platform/crypto'
 import {
   answerWithBiometrics,
   answerWithPin,
@@ -37,7 +39,7 @@ import { useSession } from './session'
 import { eraseEverything, setUpPin, unlockWithBiometrics } from './unlock'
 import { syncWallet } from './wallet-sync'
 import { getWalletView } from './wallet-views'
-import { deleteWallet, getWallets } from './wallets'
+import { addSiblingWallet, deleteWallet, getWallets } from './wallets'
 
 const status = () => useSession.getState().status
 const reveal = () => withSecret(wallet.secretId, 'Show', secret => secret)
@@ -86,6 +88,27 @@ test.each([
     expect(labels()).toEqual(['Salary'])
   },
 )
+
+test('a sibling wallet never rewrites the secret, not after a failed read either', async () => {
+  const steps = []
+  phone.beforeStep = ({ action, key }) => {
+    // The first read is the one that follows the PIN.
+    if (key === secretItem && steps.push(action) > 1) throw new Error('locked')
+  }
+  await expect(addSiblingWallet(wallet.id, 'p2pkh', 0)).rejects.toThrow()
+  expect(steps).toEqual(['get', 'get'])
+})
+
+test('a sibling wallet that a lock overtakes reaches no later session', async () => {
+  const { pbkdf2Sha512 } = cryptoSuite
+  jest
+    .spyOn(cryptoSuite, 'pbkdf2Sha512')
+    .mockImplementationOnce((...input) =>
+      reopenTestSession().then(() => pbkdf2Sha512(...input)),
+    )
+  await addSiblingWallet(wallet.id, 'p2pkh', 0).catch(() => {})
+  expect(getWallets()).toEqual([wallet])
+})
 
 test('with the secure store emptied, a new start deletes no ciphertext', async () => {
   const { rows } = snapshot()
@@ -137,6 +160,16 @@ test('keys without records come back by PIN, and ask no server yet', async () =>
   expect(getServerSettings().offline).toBe(true)
   await restart()
   expect(status()).toBe('locked')
+})
+
+test('they also come back under a later release', async () => {
+  phone.rows.clear()
+  const upgrade = list => list.map(old => ({ ...old, name: 'Upgraded' }))
+  Object.assign(walletsRecord, { version: 2, upgrade })
+  await reopenTestSession().finally(() =>
+    Object.assign(walletsRecord, { version: 1, upgrade: undefined }),
+  )
+  expect(getWallets()).toEqual([{ ...wallet, name: 'Upgraded' }])
 })
 
 test('a deleted wallet does not come back with them', async () => {

@@ -6,7 +6,7 @@ import {
   type Secret,
 } from '@src/lib/bitcoin/master-key'
 import type { NetworkId } from '@src/lib/bitcoin/network'
-import { AppError } from '@src/lib/errors'
+import { AppError, Cancelled } from '@src/lib/errors'
 import type { SignerId } from '@src/lib/signers/signer-id'
 import type { RecordEdit } from '@src/lib/storage/record-edit'
 import { alignKeychain, secretIdsOf, upkeepRecord } from '@src/lib/vault/upkeep'
@@ -160,9 +160,12 @@ export async function addHotWallets(
       (wallet): wallet is HotWallet =>
         wallet.kind === 'hot' && wallet.secretId === secretId,
     )
-    if (!(await keychain.hasSecret(secretId).catch(() => false))) {
-      await keychain.writeSecret(secretId, secret)
-    }
+    const isStored = await keychain.hasSecret(secretId).catch(error => {
+      // Writing deletes first. Only someone who holds the phrase may risk that.
+      if (!added.verified) throw error
+      return false
+    })
+    if (!isStored) await keychain.writeSecret(secretId, secret)
     if (currentProfile()?.keychain === keychain) markSecret(secretId, false)
     const verified = added.verified || owned.some(wallet => wallet.verified)
     const keys = { kind: 'hot', secretId, verified } as const
@@ -229,10 +232,12 @@ export async function addSiblingWallet(
     throw new AppError('watch-only', 'Pair that account from your signer.')
   }
   const { network } = wallet.account
+  const isOpen = watchSession()
   return withSecret(wallet.secretId, 'Open another account', async secret => {
     const master = await masterKeyOf(secret, network, cryptoSuite)
     const accounts = [accountOf(master, network, addressType, accountIndex)]
     master.wipePrivateData()
+    if (!isOpen()) throw new Cancelled()
     const [added] = await addHotWallets({ secret, accounts, verified: false })
     return added!
   })

@@ -1,10 +1,12 @@
 import { hexToBytes } from '@noble/hashes/utils.js'
-import { z, type ZodType } from 'zod'
+import { z } from 'zod'
 
 import type { Secret } from '../bitcoin/master-key'
 import { Envelope, parseJson } from '../crypto/envelope'
 import { openBox, sealBox } from '../crypto/sealed-box'
 import { opaqueName, subkey } from '../crypto/subkey'
+import { readValue } from '../storage/record-kind'
+import { type Wallet, walletsRecord } from '../wallet/wallet'
 import type { Device } from './device'
 import { ReplaceableItem, writeAndCheck } from './keychain-item'
 import type { ProfileKeys } from './slots'
@@ -12,6 +14,7 @@ import type { ProfileKeys } from './slots'
 const WALLET_LIST = 'wallet-list'
 
 const secretSchema = z.object({ phrase: z.string(), passphrase: z.string() })
+const listSchema = z.object({ version: z.int(), wallets: z.unknown() })
 
 /**
  * A profile's items in the keychain: its SecretRecords, and a copy of its list
@@ -82,13 +85,18 @@ export class ProfileKeychain {
     return this.device.keychain.remove(ids.map(id => this.nameOf(id)))
   }
 
-  async readWalletList<List>(schema: ZodType<List>): Promise<List | null> {
+  /** A much later release may be the first to read it, after a reinstall. */
+  async readWalletList(): Promise<Wallet[] | undefined> {
     const item = await this.walletList.read()
-    return this.envelope.openJson(item, WALLET_LIST, schema)
+    const copy = await this.envelope.openJson(item, WALLET_LIST, listSchema)
+    return copy
+      ? readValue(walletsRecord, copy.version, copy.wallets)
+      : undefined
   }
 
-  async writeWalletList(list: unknown): Promise<void> {
-    await this.walletList.write(await this.envelope.sealJson(list, WALLET_LIST))
+  async writeWalletList(wallets: Wallet[]): Promise<void> {
+    const copy = { version: walletsRecord.version, wallets }
+    await this.walletList.write(await this.envelope.sealJson(copy, WALLET_LIST))
   }
 
   private nameOf(id: string): string {

@@ -36,7 +36,7 @@ export async function recoverWallets({
   keychain,
 }: Stores): Promise<void> {
   if (records.isIntact(walletsRecord)) return
-  const wallets = await keychain.readWalletList(walletsRecord.schema)
+  const wallets = await keychain.readWalletList()
   if (!wallets?.length && !records.hasLostPointer) return
   await records.update(edit => {
     edit.set(walletsRecord, undefined, wallets ?? [])
@@ -58,10 +58,11 @@ export async function alignKeychain({
   keychain,
 }: Stores): Promise<void> {
   if (!records.isIntact(walletsRecord)) return
-  const wallets = records.get(walletsRecord)
+  // Parsed as the copy is, so that their fields are in the same order.
+  const wallets = walletsRecord.schema.parse(records.get(walletsRecord))
   const { secretsToRemove } = records.get(upkeepRecord)
 
-  const copy = await keychain.readWalletList(z.unknown())
+  const copy = await keychain.readWalletList()
   if (JSON.stringify(copy ?? []) !== JSON.stringify(wallets)) {
     await keychain.writeWalletList(wallets)
   }
