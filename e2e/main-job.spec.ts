@@ -34,6 +34,10 @@ test(
       { sats: 40_000 },
     ])
 
+    // A sync shows its result before it stores it, and the next one waits for that.
+    const tipRequests = () => practice.traffic.byKind['/blocks/tip/hash']
+    await expect.poll(tipRequests).toBeGreaterThan(tipRequests())
+
     // With the server down, all of this can only come from the device.
     practice.habits.down = true
     await page.reload()

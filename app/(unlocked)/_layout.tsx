@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import { useEffect } from 'react'
 
 import { BackupWatcher } from '@src/components/backup-watcher'
+import { useFirstFrame } from '@src/hooks/use-first-frame'
 import { useResumeAfterLock } from '@src/hooks/use-resume-after-lock'
 import { useSession } from '@src/state/session'
 import { startSync } from '@src/state/wallet-sync'
@@ -9,9 +10,11 @@ import { startSync } from '@src/state/wallet-sync'
 export default function UnlockedLayout() {
   const isUnlocked = useSession(state => state.status === 'unlocked')
   useResumeAfterLock()
+  // The stored balances are on screen before any derivation or request.
+  const isDrawn = useFirstFrame()
   useEffect(() => {
-    if (isUnlocked) startSync()
-  }, [isUnlocked])
+    if (isUnlocked && isDrawn) startSync()
+  }, [isUnlocked, isDrawn])
   if (!isUnlocked) return null
   return (
     <>

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 
 import { useDrafts } from '@src/hooks/use-drafts'
 import { useOnline } from '@src/hooks/use-online'
-import { useSyncStatus } from '@src/hooks/use-sync-status'
+import { useSyncFailure } from '@src/hooks/use-sync-status'
 import { useWalletSummary } from '@src/hooks/use-wallet-summary'
 import type { Wallet } from '@src/lib/wallet/wallet'
 import { discardDraft } from '@src/state/drafts'
@@ -18,7 +18,7 @@ import { SyncNotice } from './sync-notice'
 export function WalletNotices({ wallet }: { wallet: Wallet }) {
   const { id } = wallet
   const isOnline = useOnline()
-  const status = useSyncStatus(id)
+  const failure = useSyncFailure(id)
   const { updatedAt } = useWalletSummary(id)
   const drafts = useDrafts(id)
   const areKeysMissing = useKeysMissing(wallet)
@@ -47,7 +47,7 @@ export function WalletNotices({ wallet }: { wallet: Wallet }) {
       )}
       <SyncNotice
         isOnline={isOnline}
-        failure={status.state === 'error' ? status : null}
+        failure={failure}
         updatedAt={updatedAt}
         onRetry={() => syncWallet(id)}
       />

@@ -14,6 +14,7 @@ const APP_SOURCES = [
   'tools/metro',
   'tailwind.config.js',
   'package.json',
+  'patches',
 ]
 
 const expoExport = (args, env) =>

@@ -4,19 +4,19 @@ import { ResumeImportNotice } from '@src/components/resume-import-notice'
 import { SyncNotice } from '@src/components/sync-notice'
 import { useListedWallets } from '@src/hooks/use-listed-wallets'
 import { useOnline } from '@src/hooks/use-online'
+import { useSyncFailures } from '@src/hooks/use-sync-status'
 import { HomeScreen } from '@src/screens/home/home-screen'
-import { useSyncStatuses } from '@src/state/sync-status'
 import { syncWallet } from '@src/state/wallet-sync'
 
 export default function HomeRoute() {
   const wallets = useListedWallets()
   const isOnline = useOnline()
-  const statuses = useSyncStatuses()
+  const failures = useSyncFailures(wallets.map(({ wallet }) => wallet.id))
   if (wallets.length === 0) return <Redirect href="/welcome" />
 
-  const failed = wallets.flatMap(({ wallet, updatedAt }) => {
-    const status = statuses[wallet.id]
-    return status?.state === 'error' ? { id: wallet.id, status, updatedAt } : []
+  const failed = wallets.flatMap(({ wallet, updatedAt }, at) => {
+    const status = failures[at]
+    return status ? { id: wallet.id, status, updatedAt } : []
   })
   const [oldest] = (failed.length > 0 ? failed : wallets)
     .map(({ updatedAt }) => updatedAt ?? '')

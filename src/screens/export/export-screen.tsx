@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@src/components/kit/button'
@@ -75,6 +75,14 @@ export function ExportScreen({
   const [isFilling, setFilling] = useState(false)
   const [slot, setSlot] = useState<PriceSlot | null>(null)
   const { preview, failure, retry } = taxExport
+  // Each step of the progress bar would draw the chart again.
+  const previewCard = useMemo(
+    () =>
+      preview && (
+        <ExportPreview {...preview} onFillPrices={() => setFilling(true)} />
+      ),
+    [preview],
+  )
 
   if (form.scopes.length === 0)
     return (
@@ -100,9 +108,7 @@ export function ExportScreen({
           {historyWarning}
         </Notice>
       ) : null}
-      {preview && (
-        <ExportPreview {...preview} onFillPrices={() => setFilling(true)} />
-      )}
+      {previewCard}
       <Text variant="small" tone="muted">
         Days are UTC days, and each transaction takes the price of its block’s
         day. The file is made on this device. It is not tax advice.

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@src/components/kit/button'
@@ -18,7 +18,12 @@ import type { Coin } from '@src/lib/wallet/view'
 
 import { CoinRow } from './coin-row'
 import { type CoinEvents, CoinSheet } from './coin-sheet'
-import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
+import {
+  DRAW_DISTANCE,
+  ListControls,
+  type ListQuery,
+  WHOLE_LIST,
+} from './list-controls'
 
 const FILTERS: { value: CoinFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -45,7 +50,7 @@ export function CoinsTab({
   ...coinEvents
 }: CoinsTabProps) {
   const [query, setQuery] = useState<ListQuery<CoinFilter>>(WHOLE_LIST)
-  const { search, filter, order } = useDeferredValue(query)
+  const { search, filter, order } = query
   const sorted = useMemo(() => sortCoins(coins, order), [coins, order])
   const shown = useMemo(
     () => filterCoins(sorted, { search, filter }, { labels, reserved }),
@@ -68,6 +73,7 @@ export function CoinsTab({
     <>
       <FlashList
         data={shown}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={coin => coin.outpoint}
         renderItem={({ item }) => (
           <CoinRow

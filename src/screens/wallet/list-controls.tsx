@@ -1,4 +1,9 @@
-import { useState } from 'react'
+import {
+  type Dispatch,
+  type SetStateAction,
+  startTransition,
+  useState,
+} from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { Chips } from '@src/components/kit/chips'
@@ -13,6 +18,9 @@ const ORDER_OPTIONS: { value: Order; label: string }[] = [
   { value: 'largest', label: 'Largest first' },
   { value: 'smallest', label: 'Smallest first' },
 ]
+
+/** FlashList's default on phones. In a browser it would draw twice as many rows ahead. */
+export const DRAW_DISTANCE = 250
 
 export interface ListQuery<Filter> {
   search: string
@@ -30,7 +38,7 @@ interface ListControlsProps<Filter> {
   searchLabel: string
   filters: { value: Filter; label: string }[]
   query: ListQuery<Filter>
-  onChange: (query: ListQuery<Filter>) => void
+  onChange: Dispatch<SetStateAction<ListQuery<Filter>>>
 }
 
 export function ListControls<Filter extends string>({
@@ -39,6 +47,10 @@ export function ListControls<Filter extends string>({
   query,
   onChange,
 }: ListControlsProps<Filter>) {
+  // The field answers a keystroke at once; the list follows when there is time.
+  const [search, setSearch] = useState(query.search)
+  const change = (part: Partial<ListQuery<Filter>>) =>
+    onChange(before => ({ ...before, ...part }))
   const [sorting, setSorting] = useState(false)
   return (
     <View className="gap-1 pt-3">
@@ -46,8 +58,11 @@ export function ListControls<Filter extends string>({
         <View className="flex-1">
           <SearchField
             label={searchLabel}
-            value={query.search}
-            onChangeText={search => onChange({ ...query, search })}
+            value={search}
+            onChangeText={text => {
+              setSearch(text)
+              startTransition(() => change({ search: text }))
+            }}
           />
         </View>
         <IconButton icon="sort" label="Sort" onPress={() => setSorting(true)} />
@@ -62,7 +77,7 @@ export function ListControls<Filter extends string>({
           label="Filter"
           options={filters}
           value={query.filter}
-          onChange={filter => onChange({ ...query, filter })}
+          onChange={filter => change({ filter })}
         />
       </ScrollView>
       <ChoiceSheet
@@ -70,7 +85,7 @@ export function ListControls<Filter extends string>({
         title="Sort"
         options={ORDER_OPTIONS}
         value={query.order}
-        onChange={order => onChange({ ...query, order })}
+        onChange={order => change({ order })}
         onClose={() => setSorting(false)}
       />
     </View>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 
 import { Button } from '@src/components/kit/button'
 import { EmptyState } from '@src/components/kit/empty-state'
@@ -12,7 +12,12 @@ import {
 } from '@src/lib/wallet/history-query'
 import type { WalletView } from '@src/lib/wallet/view'
 
-import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
+import {
+  DRAW_DISTANCE,
+  ListControls,
+  type ListQuery,
+  WHOLE_LIST,
+} from './list-controls'
 import { TransactionRow } from './transaction-row'
 
 const FILTERS: { value: HistoryFilter; label: string }[] = [
@@ -43,8 +48,7 @@ export function TransactionsTab({
   onRefresh,
 }: TransactionsTabProps) {
   const [query, setQuery] = useState<ListQuery<HistoryFilter>>(WHOLE_LIST)
-  // The field answers a keystroke at once; the list follows.
-  const { search, filter, order } = useDeferredValue(query)
+  const { search, filter, order } = query
   const sorted = useMemo(() => sortHistory(view, order), [view, order])
   const shown = useMemo(
     () => filterHistory(sorted, { search, filter }, { view, labels, network }),
@@ -55,6 +59,7 @@ export function TransactionsTab({
   return (
     <FlashList
       data={shown}
+      drawDistance={DRAW_DISTANCE}
       extraData={labels}
       keyExtractor={tx => tx.txid}
       renderItem={({ item }) => (

@@ -7,15 +7,14 @@ import { Icon } from '@src/components/kit/icon'
 import { IconButton } from '@src/components/kit/icon-button'
 import { Page } from '@src/components/kit/page'
 import { Sheet } from '@src/components/kit/sheet'
-import { StatusStrip } from '@src/components/kit/status-strip'
 import { Text } from '@src/components/kit/text'
+import { ScanStrip } from '@src/components/scan-strip'
 import { type ListedWallet, WalletRow } from '@src/components/wallet-row'
 import type { Wallet } from '@src/lib/wallet/wallet'
 
 interface WalletScreenProps {
   wallet: Wallet
   wallets: ListedWallet[]
-  scan: { message: string; fraction: number } | null
   onBack: () => void
   onScan: () => void
   onSwitch: (walletId: string) => void
@@ -26,7 +25,6 @@ interface WalletScreenProps {
 export function WalletScreen({
   wallet,
   wallets,
-  scan,
   onBack,
   onScan,
   onSwitch,
@@ -55,13 +53,7 @@ export function WalletScreen({
         onBack={onBack}
         right={<IconButton icon="scan" label="Scan" onPress={onScan} />}
       />
-      {scan && (
-        <StatusStrip
-          label={scan.message}
-          progress={scan.fraction}
-          className="mx-4 mb-2"
-        />
-      )}
+      <ScanStrip walletId={wallet.id} />
     </View>
   )
 

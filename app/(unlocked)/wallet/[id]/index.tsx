@@ -10,7 +10,6 @@ import { useReservedOutpoints } from '@src/hooks/use-drafts'
 import { useLabels } from '@src/hooks/use-labels'
 import { useListedWallets } from '@src/hooks/use-listed-wallets'
 import { useReceiveAddress } from '@src/hooks/use-receive-address'
-import { useSyncStatus } from '@src/hooks/use-sync-status'
 import { useWalletSummary } from '@src/hooks/use-wallet-summary'
 import { useWalletView } from '@src/hooks/use-wallet-view'
 import { useRouteWallet } from '@src/hooks/use-wallets'
@@ -37,7 +36,6 @@ export default function WalletRoute() {
   const { id } = wallet
   const wallets = useListedWallets()
   const view = useWalletView(id)
-  const status = useSyncStatus(id)
   const params = useLocalSearchParams<{ tab?: string }>()
   const tab =
     WALLET_TABS.find(({ value }) => value === params.tab)?.value ??
@@ -67,7 +65,6 @@ export default function WalletRoute() {
     <WalletScreen
       wallet={wallet}
       wallets={wallets}
-      scan={status.state === 'scanning' ? status : null}
       onBack={() => router.dismissTo('/home')}
       onScan={() => router.push({ pathname: '/scan', params: { wallet: id } })}
       onSwitch={other => router.replace(`/wallet/${other}`)}

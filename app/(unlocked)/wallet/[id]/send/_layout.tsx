@@ -3,11 +3,10 @@ import { Stack } from 'expo-router'
 import { SendFlowContext, useNewSendFlow } from '@src/hooks/use-send-flow'
 import { useRouteWallet } from '@src/hooks/use-wallets'
 
+// One element for good, so that a keystroke does not draw the navigator again.
+const STEPS = <Stack screenOptions={{ headerShown: false }} />
+
 export default function SendLayout() {
   const flow = useNewSendFlow(useRouteWallet())
-  return (
-    <SendFlowContext value={flow}>
-      <Stack screenOptions={{ headerShown: false }} />
-    </SendFlowContext>
-  )
+  return <SendFlowContext value={flow}>{STEPS}</SendFlowContext>
 }
