@@ -18,12 +18,8 @@ import type { Coin } from '@src/lib/wallet/view'
 
 import { CoinRow } from './coin-row'
 import { type CoinEvents, CoinSheet } from './coin-sheet'
-import {
-  DRAW_DISTANCE,
-  ListControls,
-  type ListQuery,
-  WHOLE_LIST,
-} from './list-controls'
+import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
+import { LIST_PROPS } from './list-props'
 
 const FILTERS: { value: CoinFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -73,7 +69,7 @@ export function CoinsTab({
     <>
       <FlashList
         data={shown}
-        drawDistance={DRAW_DISTANCE}
+        {...LIST_PROPS}
         keyExtractor={coin => coin.outpoint}
         renderItem={({ item }) => (
           <CoinRow
@@ -85,8 +81,6 @@ export function CoinsTab({
             onDetails={() => setOpened(item.outpoint)}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <>
             {overview}

@@ -19,9 +19,6 @@ const ORDER_OPTIONS: { value: Order; label: string }[] = [
   { value: 'smallest', label: 'Smallest first' },
 ]
 
-/** FlashList's default on phones. In a browser it would draw twice as many rows ahead. */
-export const DRAW_DISTANCE = 250
-
 export interface ListQuery<Filter> {
   search: string
   filter: Filter

@@ -12,12 +12,8 @@ import {
 } from '@src/lib/wallet/history-query'
 import type { WalletView } from '@src/lib/wallet/view'
 
-import {
-  DRAW_DISTANCE,
-  ListControls,
-  type ListQuery,
-  WHOLE_LIST,
-} from './list-controls'
+import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
+import { LIST_PROPS } from './list-props'
 import { TransactionRow } from './transaction-row'
 
 const FILTERS: { value: HistoryFilter; label: string }[] = [
@@ -59,7 +55,7 @@ export function TransactionsTab({
   return (
     <FlashList
       data={shown}
-      drawDistance={DRAW_DISTANCE}
+      {...LIST_PROPS}
       extraData={labels}
       keyExtractor={tx => tx.txid}
       renderItem={({ item }) => (
@@ -69,8 +65,6 @@ export function TransactionsTab({
           onOpen={onOpen}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       refreshing={false}
       onRefresh={onRefresh}
       ListHeaderComponent={
