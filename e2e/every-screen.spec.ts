@@ -292,6 +292,7 @@ test('home, export and settings', async ({ page, context, practice }) => {
   await peek(page, 'Fill in prices', 'export-missing-prices')
   await preview(page).getByRole('group').scrollIntoViewIfNeeded()
   await audit(page, 'export-preview')
+  await visit(page, /^Labels/, 'Labels', 'export-labels')
   await choose(page, 'Period', 'Custom range')
   await audit(page, 'export-range')
 

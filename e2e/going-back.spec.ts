@@ -60,6 +60,8 @@ test('the browser’s history retraces the steps, and shows nothing once locked'
   await expectHeading(page, 'Enter your PIN')
   await unlock(page)
   await expectHeading(page, 'Home')
+  // A step from before the reload starts the app afresh, so it locks once more.
   await goBack(page)
-  await expectHeading(page, 'Home')
+  await unlock(page)
+  await expect(page.getByRole('tab').first()).toBeVisible()
 })

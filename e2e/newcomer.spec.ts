@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures'
 import { finishScan } from './support/import-steps'
-import { prepareDraft } from './support/send-steps'
+import { openReview, typeAmount } from './support/send-steps'
 import { beginSetup } from './support/setup-steps'
 import { shoot } from './support/shoot'
 import { broadcast } from './support/signer-steps'
@@ -41,8 +41,12 @@ test('the demo leads to the stand-in signer, and copy and paste are enough to pa
   await expect(transactions(page)).toHaveCount(1)
   practice.ledger.mine()
   await expect(transactions(page)).not.toContainText('Pending')
-  const to = await signer.locator('code').textContent()
-  await prepareDraft(page, { sats: 30_000, to })
+  await press(page, 'Send')
+  await press(page, 'Use a practice address')
+  await press(page, 'Continue')
+  await typeAmount(page, 30_000)
+  await openReview(page)
+  await press(page, 'Continue to signer')
   await copy(page, 'Copy PSBT')
 
   await signer.bringToFront()

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 
 import { useAction } from '@src/hooks/use-action'
+import { useBackGuard } from '@src/hooks/use-back-guard'
 import { useBackupAvailable } from '@src/hooks/use-backup-available'
 import { useGoBack } from '@src/hooks/use-go-back'
 import { useRecord } from '@src/hooks/use-record'
@@ -41,6 +42,12 @@ export default function RestoreRoute() {
     setBackup(null)
   })
 
+  function closeBackup() {
+    restoring.clearError()
+    setBackup(null)
+  }
+  useBackGuard(backup !== null, closeBackup)
+
   if (!isAvailable) {
     const isChecking = isAvailable === null
     return (
@@ -72,10 +79,7 @@ export default function RestoreRoute() {
         busy={restoring.busy}
         error={restoring.error}
         onRestore={restoring.run}
-        onBack={() => {
-          restoring.clearError()
-          setBackup(null)
-        }}
+        onBack={closeBackup}
       />
     )
   }

@@ -1,6 +1,7 @@
 import { useAction } from '@src/hooks/use-action'
 import { useBeginSetup } from '@src/hooks/use-begin-setup'
 import { usePreferences } from '@src/hooks/use-preferences'
+import type { NetworkId } from '@src/lib/bitcoin/network'
 import type { Wallet } from '@src/lib/wallet/wallet'
 import { openBeside } from '@src/platform/open-beside'
 import { practiceUrl } from '@src/platform/practice-url'
@@ -46,6 +47,25 @@ export function StandInOffer() {
   return (
     <Notice icon="cpu" action={{ label: 'Open the stand-in signer', onPress }}>
       No signer at hand? A page can play one, with copy and paste.
+    </Notice>
+  )
+}
+
+/** BIP173's example, as a regtest address. */
+const PRACTICE_PAYEE = 'bcrt1qw508d6qejxtdg4y5r3zarvary0c5xw7kygt080'
+
+export function PayeeOffer({
+  network,
+  onUse,
+}: {
+  network: NetworkId
+  onUse: (address: string) => void
+}) {
+  if (!practice || network !== 'regtest') return null
+  const onPress = () => onUse(PRACTICE_PAYEE)
+  return (
+    <Notice action={{ label: 'Use a practice address', onPress }}>
+      Nobody to pay?
     </Notice>
   )
 }

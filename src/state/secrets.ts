@@ -9,7 +9,7 @@ import { requireProfile, watchSession } from './session'
 const keysMissing = () =>
   new AppError(
     'keys-missing',
-    "This wallet's keys are no longer on this device. Import its recovery phrase to sign again.",
+    'This wallet’s keys are no longer on this device. Import its recovery phrase to sign again.',
   )
 
 const lacksKeys = (missing: string[], wallet: Wallet | undefined) =>

@@ -22,7 +22,7 @@ const notAnAddress = () =>
 /** Reads `host:50002:s`, `host:50001:t`, `host:port`, `ssl://`, `tls://`, `tcp://` and `http(s)://host/api/`. */
 export function parseServerAddress(typed: string): ChainServer {
   const text = typed.trim()
-  if (!text) throw refusal("Enter the server's address.")
+  if (!text) throw refusal('Enter the server’s address.')
   if (text.length > MAX_LENGTH) throw refusal('This address is too long.')
   if (text.includes('@')) {
     throw refusal('Addresses with a user name or password are not supported.')

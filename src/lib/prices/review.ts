@@ -82,7 +82,7 @@ export async function reviewTable(
     if (!ours || !theirs) continue
     replacedDays++
     if (factor(approximate(ours.perUsd), approximate(theirs.perUsd)) > 1.05)
-      doubt ??= `The dollar's rate on ${formatDay(day)} differs from the one already here. Rates must be for one euro.`
+      doubt ??= `The dollar’s rate on ${formatDay(day)} differs from the one already here. Rates must be for one euro.`
   }
 
   const sample = figures.filter(

@@ -12,7 +12,7 @@ export interface KeyValueStore {
 function failRead(): never {
   throw new AppError(
     'storage-read',
-    "This device's storage could not be read. Nothing was changed. Try again.",
+    'This device’s storage could not be read. Nothing was changed. Try again.',
   )
 }
 

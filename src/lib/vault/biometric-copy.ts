@@ -49,7 +49,7 @@ export class BiometricCopy {
     await this.remove()
     throw new AppError(
       'biometrics-invalidated',
-      "This phone's fingerprints or face have changed. Use your PIN, then turn biometrics on again in Settings.",
+      'This phone’s fingerprints or face have changed. Use your PIN, then turn biometrics on again in Settings.',
     )
   }
 

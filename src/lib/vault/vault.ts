@@ -238,7 +238,7 @@ export class Vault {
     if (secret === null || !table) {
       throw new AppError(
         'keys-gone',
-        "The app's keys are no longer in this device's secure store. Close the app and open it again.",
+        'The app’s keys are no longer in this device’s secure store. Close the app and open it again.',
       )
     }
     return { secret, table }

@@ -19,7 +19,7 @@ export function parseWalletName(text: string): string {
   if (name.length === 0 || name.length > MAX_NAME_LENGTH) {
     throw new AppError(
       'wallet-name',
-      `A wallet's name has 1 to ${MAX_NAME_LENGTH} characters.`,
+      `A wallet’s name has 1 to ${MAX_NAME_LENGTH} characters.`,
     )
   }
   return name

@@ -14,15 +14,19 @@ import {
 } from '@src/components/typed-price-sheet'
 import type { ExportForm } from '@src/hooks/use-export-form'
 import type { TaxExport } from '@src/hooks/use-tax-export'
+import type { Wallet } from '@src/lib/wallet/wallet'
 
 import { ExportOptions, OwnershipRow } from './export-options'
 import { ExportPreview } from './export-preview'
+import { LabelsRow } from './labels-row'
 import { MissingPricesSheet } from './missing-prices-sheet'
 
 interface ExportScreenProps {
   form: ExportForm
   taxExport: TaxExport
   historyWarning: string
+  wallets: readonly Wallet[]
+  onOpenLabels: (walletId: string) => void
   onOpenPrices: () => void
   onAddWallet: () => void
 }
@@ -69,6 +73,8 @@ export function ExportScreen({
   form,
   taxExport,
   historyWarning,
+  wallets,
+  onOpenLabels,
   onOpenPrices,
   onAddWallet,
 }: ExportScreenProps) {
@@ -115,6 +121,7 @@ export function ExportScreen({
       </Text>
       <View>
         <OwnershipRow watched={form.watched} markForeign={form.markForeign} />
+        <LabelsRow wallets={wallets} onOpen={onOpenLabels} />
         <Row label="Prices" icon="trending-up" last onPress={onOpenPrices} />
       </View>
       <MissingPricesSheet

@@ -5,7 +5,9 @@ import { Button } from '@src/components/kit/button'
 import { Notice } from '@src/components/kit/notice'
 import { Page } from '@src/components/kit/page'
 import { TextField } from '@src/components/kit/text-field'
+import { PayeeOffer } from '@src/components/practice-parts'
 import type { RecipientEntry } from '@src/hooks/use-recipient-entry'
+import type { NetworkId } from '@src/lib/bitcoin/network'
 import { MAX_TYPED_LABEL } from '@src/lib/labels/labels'
 
 import { Warnings } from './warnings'
@@ -15,6 +17,7 @@ const SHORTEST_ADDRESS = 26
 
 interface RecipientStepProps {
   to: RecipientEntry
+  network: NetworkId
   warnings: string[]
   keysMissing: boolean
   isReady: boolean
@@ -25,6 +28,7 @@ interface RecipientStepProps {
 
 export function RecipientStep({
   to,
+  network,
   warnings,
   keysMissing,
   isReady,
@@ -78,6 +82,7 @@ export function RecipientStep({
         value={to.label}
         onChangeText={to.setLabel}
       />
+      {!to.address && <PayeeOffer network={network} onUse={to.setAddress} />}
     </Page>
   )
 }

@@ -33,7 +33,7 @@ test('a Coldcard takes two taps, and a failed one says why', async () => {
   const bytes = Uint8Array.of(1, 2, 3)
   const reply = { kind: 'transaction', bytes: Uint8Array.of(4) }
   const events = {
-    onWriteTag: jest.fn(),
+    onWriteTag: jest.fn(async () => {}),
     onReply: jest.fn(),
     onReadTag: jest
       .fn()

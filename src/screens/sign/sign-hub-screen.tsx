@@ -50,6 +50,7 @@ export function SignHubScreen(props: SignHubScreenProps) {
   const signer = SIGNERS[signerId]
   const inbox = useScanner({ onResult: props.onReply })
   const tag = useAction(async () => props.onReply(await props.onReadTag()))
+  const [isTagSent, setTagSent] = useState(false)
   const takeReply = { qr: props.onScan, nfc: tag.run, file: inbox.openFile }
   const text = useMemo(() => wholePsbt && base64.encode(wholePsbt), [wholePsbt])
 
@@ -87,6 +88,7 @@ export function SignHubScreen(props: SignHubScreenProps) {
       <Button
         label={TRANSPORTS[transport].reply}
         icon={TRANSPORTS[transport].icon}
+        variant={transport === 'nfc' && !isTagSent ? 'secondary' : 'primary'}
         busy={tag.busy || inbox.busy}
         onPress={takeReply[transport]}
       />
@@ -132,7 +134,13 @@ export function SignHubScreen(props: SignHubScreenProps) {
         <>
           <View className="-mx-4 -my-4">
             {transport === 'nfc' ? (
-              <TagPanel psbt={psbt.bytes} onWriteTag={props.onWriteTag} />
+              <TagPanel
+                psbt={psbt.bytes}
+                isSent={isTagSent}
+                onWriteTag={bytes =>
+                  props.onWriteTag(bytes).then(() => setTagSent(true))
+                }
+              />
             ) : (
               <FilePanel psbt={psbt.bytes} name={props.fileName} />
             )}
@@ -157,13 +165,13 @@ function FilePanel({ psbt, name }: { psbt: Uint8Array; name: string }) {
 
 function TagPanel({
   psbt,
+  isSent,
   onWriteTag,
-}: { psbt: Uint8Array } & Pick<SignHubScreenProps, 'onWriteTag'>) {
-  const [isSent, setSent] = useState(false)
-  const write = useAction(async () => {
-    await onWriteTag(psbt)
-    setSent(true)
-  })
+}: { psbt: Uint8Array; isSent: boolean } & Pick<
+  SignHubScreenProps,
+  'onWriteTag'
+>) {
+  const write = useAction(() => onWriteTag(psbt))
   return (
     <EmptyState
       icon={isSent ? 'check' : 'nfc'}
@@ -177,7 +185,7 @@ function TagPanel({
     >
       <Button
         label={isSent ? 'Send again' : 'Send to signer'}
-        variant="secondary"
+        variant={isSent ? 'secondary' : 'primary'}
         busy={write.busy}
         onPress={write.run}
       />

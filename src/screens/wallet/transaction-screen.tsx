@@ -15,7 +15,7 @@ import { Page } from '@src/components/kit/page'
 import { Text } from '@src/components/kit/text'
 import { addressOfScript } from '@src/lib/bitcoin/address'
 import type { NetworkId } from '@src/lib/bitcoin/network'
-import { localiseNumber } from '@src/lib/money/format'
+import { formatRate } from '@src/lib/spend/fees'
 import { RESCUE_TITLES, type RescueAction } from '@src/lib/spend/rescue-actions'
 import type { WalletTx } from '@src/lib/wallet/view'
 
@@ -121,7 +121,7 @@ export function TransactionScreen({
             <>
               <Amount sats={feeSats} />
               <Text variant="small" tone="muted">
-                {`${localiseNumber((feeSats / tx.vsize).toFixed(1), locale)} sat/vB`}
+                {`${formatRate(feeSats / tx.vsize, locale, 1)} sat/vB`}
               </Text>
             </>
           )}

@@ -57,9 +57,7 @@
         <div id="load">
           <p>
             In the wallet, get coins from the Faucet and send some. On the
-            signing screen choose Copy PSBT, and paste it here. Any address of
-            the practice chain can be paid, such as
-            <code>bcrt1qw508d6qejxtdg4y5r3zarvary0c5xw7kygt080</code>
+            signing screen choose Copy PSBT, and paste it here.
           </p>
           <video id="video" muted playsinline hidden></video>
           <progress

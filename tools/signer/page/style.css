@@ -89,13 +89,6 @@ dd {
   overflow-wrap: anywhere;
   font-variant-numeric: tabular-nums;
 }
-code {
-  display: block;
-  color: var(--text);
-  font-size: 13px;
-  overflow-wrap: anywhere;
-  user-select: all;
-}
 .row {
   display: flex;
   gap: 12px;

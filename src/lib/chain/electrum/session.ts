@@ -97,7 +97,7 @@ export class Session {
       return this.end(
         new ChainError(
           'tls',
-          "The server's key is not the one that you confirmed, so nothing was sent. If you changed it yourself, test the server again in Settings.",
+          'The server’s key is not the one that you confirmed, so nothing was sent. If you changed it yourself, test the server again in Settings.',
         ),
       )
     }

@@ -40,6 +40,7 @@ export default function RecipientRoute() {
     <>
       <RecipientStep
         to={flow.to}
+        network={wallet.account.network}
         warnings={flow.addressWarnings}
         keysMissing={useKeysMissing(wallet)}
         isReady={flow.funds !== undefined}
