@@ -14,6 +14,7 @@ const KNOWN_HOSTS: Record<string, string[]> = {
     'exp.host',
     'u.expo.dev',
   ],
+  "The router's default for iOS Handoff, which we do not use": ['expo.dev'],
   'Names of formats (SVG, JSON Schema, NFC records), never fetched': [
     'www.w3.org',
     'json-schema.org',
