@@ -259,7 +259,7 @@ describe('on Hermes, as on Node', () => {
     for (const entry of cases) entry.calls = await entry.makeCalls()
     const calls = cases.flatMap(entry => entry.calls)
     const program = await compile(join(__dirname, 'probes.ts'), 'hermes', calls)
-    const answers = await program()
+    const { output: answers } = await program()
     for (const entry of cases) {
       entry.answers = answers.splice(0, entry.calls.length)
     }

@@ -35,7 +35,11 @@ const declare = (name: string, value: unknown) =>
   `var ${name} = JSON.parse(${JSON.stringify(JSON.stringify(value))});\n`
 
 /** Each call is a new process, and so starts cold. */
-export type Program<Output> = () => Promise<Output>
+export type Program<Output> = () => Promise<{
+  output: Output
+  /** The share of its life in which it had a core. Only Hermes reports it; else 1. */
+  cpuShare: number
+}>
 
 /**
  * A program that calls the `run` of a file with `input`. On Hermes it is
@@ -55,14 +59,17 @@ export async function compile<Run extends (input: never) => unknown>(
   const script = cached([source], 'js', path => writeFileSync(path, source))
   const [program, ...args] =
     engine === 'hermes'
-      ? [HERMES, '-Xmicrotask-queue', bytecodeOf(script)]
+      ? [HERMES, '-Xmicrotask-queue', '-gc-print-stats', bytecodeOf(script)]
       : [process.execPath, '--expose-gc', script]
   return async () => {
-    const { stdout } = await promisify(execFile)(program, args, {
+    const { stdout, stderr } = await promisify(execFile)(program, args, {
       maxBuffer: 2 ** 28,
     })
     const { output, failure } = JSON.parse(stdout)
     if (failure) throw new Error(`On ${engine}: ${failure}`)
-    return output
+    const seconds = (name: string) =>
+      Number(new RegExp(`"${name}": ([\\d.]+)`).exec(stderr)?.[1] ?? 1)
+    const cpuShare = seconds('totalCPUTime') / seconds('totalTime')
+    return { output, cpuShare: Math.min(1, cpuShare) }
   }
 }

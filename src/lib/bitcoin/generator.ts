@@ -3,6 +3,7 @@ import { secp256k1 } from '@noble/curves/secp256k1.js'
 // noble multiplies the generator from a table, which it builds in one piece at
 // first use. A wider window multiplies faster, but on Hermes its table freezes
 // the screen, so only work that wins the time back gets one.
+const SECRET_WINDOW = 5
 const NARROW_WINDOW = 4
 const WIDE_WINDOW = 7
 const WIDE_FROM_ADDRESSES = 100
@@ -10,7 +11,7 @@ const WIDE_FROM_ADDRESSES = 100
 const { Point } = secp256k1
 
 // For secret keys, in every library that shares this copy of noble.
-Point.BASE.precompute(NARROW_WINDOW)
+Point.BASE.precompute(SECRET_WINDOW)
 
 /** For public data only. It is a copy, so that it has a table of its own. */
 export const publicGenerator = Point.fromAffine(
