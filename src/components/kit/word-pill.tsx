@@ -19,7 +19,7 @@ export function WordPill({
   selected = false,
   onPress,
 }: WordPillProps) {
-  const look = `min-h-[44px] flex-row items-center gap-2 rounded-full border px-3 ${selected ? 'border-fill bg-fill' : 'border-outline'}`
+  const look = `min-h-[44px] flex-row flex-wrap content-center items-center gap-x-2 rounded-full border px-3 ${selected ? 'border-fill bg-fill' : 'border-outline'}`
   const content = (
     <>
       {position ? (
