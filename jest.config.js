@@ -8,6 +8,13 @@ const alias = {
   '^@src/(.*)$': '<rootDir>/src/$1',
   '^bbqr$': '<rootDir>/node_modules/bbqr/dist/bbqr.js',
 }
+const ESBUILD = '<rootDir>/tools/testing/transform.js'
+// The expo project spares Babel these: no Flow, no hoisted mocks, no className.
+const PLAIN_CODE = `/(node_modules/(${ES_MODULES}|expo-router/build|react-native-(reanimated|gesture-handler|svg|css-interop)|@gorhom|@shopify)|src/lib|tools/(practice|signer))/.*\\.[cm]?[jt]sx?$`
+
+// Looking a global up through Jest's sandbox is slow, and hashing does little else.
+const sandboxInjectedGlobals = ['Math', 'BigInt', 'Number', 'Uint8Array']
+
 const PLAIN_TESTS = ['<rootDir>/(src/lib|tools|bench)/**/*.test.ts']
 
 module.exports = {
@@ -20,13 +27,16 @@ module.exports = {
       testEnvironmentOptions: {
         customExportConditions: ['node', 'require', 'default'],
       },
-      transform: { '\\.[cm]?[jt]s$': '<rootDir>/tools/testing/transform.js' },
+      transform: { '\\.[cm]?[jt]s$': ESBUILD },
+      sandboxInjectedGlobals,
       transformIgnorePatterns: [`^(?!.*/(${ES_MODULES})/).*/node_modules/`],
       setupFiles: ['<rootDir>/tools/testing/setup-node.js'],
     },
     {
       displayName: 'expo',
       preset: 'jest-expo',
+      transform: { [PLAIN_CODE]: ESBUILD },
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/src/!(lib)/**/*.test.{ts,tsx}'],
       moduleNameMapper: {
         '\\.(css|svg)$': '<rootDir>/tools/testing/empty-asset.js',

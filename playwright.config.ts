@@ -7,7 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

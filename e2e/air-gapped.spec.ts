@@ -1,6 +1,7 @@
 import { PNG } from 'pngjs'
 
 import { StandIn } from '../tools/signer/stand-in'
+import { button, saveFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { finishScan } from './support/import-steps'
 import { importKey, importKeyByCamera } from './support/pairing-steps'
@@ -12,12 +13,9 @@ import {
   copyPsbt,
   pasteReply,
   readyToSend,
-  saveFile,
   unsignedCode,
 } from './support/signer-steps'
 import { expectBalance, fund } from './support/wallet-steps'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 /** Films a canvas until its animation has come round. */
 async function framesOf(canvas) {

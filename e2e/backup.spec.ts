@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs'
 
+import { button, openFile, saveFile } from './support/controls'
 import { addAuthenticator, turnOnBackup } from './support/backup-steps'
 import { expect, test } from './support/fixtures'
 import { confirmPin } from './support/lock-steps'
-import { openFile } from './support/pairing-steps'
 import { PAYEE_SCRIPT, sendPayment } from './support/send-steps'
 import { beginSetup, createWallet } from './support/setup-steps'
 import { shoot } from './support/shoot'
@@ -20,7 +20,6 @@ import {
 
 const OTHERS_ARCHIVE = 'src/lib/backup/fixtures/format-1.backup'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const alert = page => page.getByRole('alert').filter({ visible: true })
 
 const archives = async page => Object.values(await readTable(page, 'backups'))
@@ -43,9 +42,7 @@ test(
       page.getByText(/backed up/i).filter({ visible: true }),
     ).toHaveCount(0)
     await shoot(page, 'backup')
-    const download = page.waitForEvent('download')
-    await button(page, 'Save file').click()
-    const archive = readFileSync(await (await download).path(), 'utf8')
+    const archive = String((await saveFile(page)).content)
     expect(await archives(page)).toEqual([archive])
     const stored = await dumpStorage(page)
     for (const secret of [phrase, 'Savings', '"xpub"']) {

@@ -1,3 +1,4 @@
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { unlock } from './support/lock-steps'
 import {
@@ -9,7 +10,6 @@ import {
 } from './support/setup-steps'
 import { shoot } from './support/shoot'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const banner = page =>
   page.getByText(/not backed up/i).filter({ visible: true })
 

@@ -1,11 +1,12 @@
 import { StandIn } from '../tools/signer/stand-in'
 import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { openFile } from './support/controls'
 import { audit, SMALL_PHONE } from './support/audit'
 import { addAuthenticator, turnOnBackup } from './support/backup-steps'
 import { expect, test } from './support/fixtures'
 import { addFound, importPhrase, runScan } from './support/import-steps'
 import { confirmPin, setPin, unlock } from './support/lock-steps'
-import { chooseSigner, enterKey, openFile } from './support/pairing-steps'
+import { chooseSigner, enterKey } from './support/pairing-steps'
 import {
   beginSend,
   openReview,

@@ -1,10 +1,10 @@
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { confirmPin, unlock } from './support/lock-steps'
 import { reviewPayment } from './support/send-steps'
 import { beginSetup, createWallet } from './support/setup-steps'
 import { fund, openTab, openWallet } from './support/wallet-steps'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 // Playwright's own goBack would wait for a move that the app may hold up.
 const goBack = page => page.evaluate(() => history.back())
 const expectHeading = (page, name) =>

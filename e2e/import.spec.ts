@@ -1,5 +1,6 @@
 import { deriveAddress } from '../src/lib/bitcoin/derive'
 import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import {
   addFound,
@@ -12,7 +13,6 @@ import { beginSetup } from './support/setup-steps'
 import { shoot } from './support/shoot'
 import { expectBalance } from './support/wallet-steps'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const addressOf = (account, index = 0) =>
   deriveAddress(account, { branch: 0, index }).address
 

@@ -5,12 +5,12 @@ import { firstAddresses } from '../src/lib/key-export/details'
 import { FORM_IDS, FORMS } from '../src/lib/key-export/forms'
 import { exportKey } from '../src/lib/key-export/key-export'
 import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { button, saveFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { finishScan, importPhrase } from './support/import-steps'
 import { importKey, openImport } from './support/pairing-steps'
 import { choose } from './support/setup-steps'
 import { shoot } from './support/shoot'
-import { saveFile } from './support/signer-steps'
 import { shownAddress } from './support/wallet-steps'
 import {
   hasZbar,
@@ -20,7 +20,6 @@ import {
   watchQr,
 } from './support/zbar'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const code = page => page.getByRole('img', { name: /QR code$/ })
 const shownText = page => page.getByTestId('export-text')
 const chooseApp = (page, name) => page.getByRole('radio', { name }).click()

@@ -2,14 +2,13 @@ import { HDKey } from '@scure/bip32'
 import { mnemonicToEntropy, mnemonicToSeedSync, wordlists } from 'bip39'
 
 import { TEST_PHRASE } from '../tools/testing/test-wallet'
+import { button, openFile, saveFile } from './support/controls'
 import { addAuthenticator, turnOnBackup } from './support/backup-steps'
 import { expect, test } from './support/fixtures'
 import { importPhrase } from './support/import-steps'
 import { confirmPin, PIN, unlock } from './support/lock-steps'
-import { openFile } from './support/pairing-steps'
 import { PAYEE_SCRIPT, reviewPayment, sendPayment } from './support/send-steps'
 import { beginSetup, createWallet, showPhrase } from './support/setup-steps'
-import { saveFile } from './support/signer-steps'
 import { dumpStorage } from './support/storage-steps'
 import { address, openExport, saveCsv } from './support/tax-steps'
 import {
@@ -21,7 +20,6 @@ import {
   transactions,
 } from './support/wallet-steps'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const clipboard = page => page.evaluate(() => navigator.clipboard.readText())
 
 const accountKey = phrase =>

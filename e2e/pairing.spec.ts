@@ -4,11 +4,11 @@ import { descriptorOf } from '../src/lib/bitcoin/descriptor'
 import { createFrames } from '../src/lib/qr/frames'
 import { hasShared, sharedPath } from '../tools/testing/shared-data'
 import { TEST_PHRASE, testAccount } from '../tools/testing/test-wallet'
+import { button, openFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import {
   chooseSigner,
   enterKey,
-  openFile,
   openImport,
   paste,
 } from './support/pairing-steps'
@@ -17,7 +17,6 @@ import { shoot } from './support/shoot'
 
 const FIRST_ADDRESS = 'bcrt1q6rz28mcfaxtmd6v789l9rrlrusdprr9pz3cppk'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const address = page => page.getByTestId('address').filter({ visible: true })
 const alert = page => page.getByRole('alert').filter({ visible: true })
 

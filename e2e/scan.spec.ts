@@ -9,20 +9,14 @@ import { createFrames, psbtMessage } from '../src/lib/qr/frames'
 import { seedQrImages } from '../tools/testing/seed-qr-images'
 import { hasShared } from '../tools/testing/shared-data'
 import { testAccount, testMaster } from '../tools/testing/test-wallet'
+import { button, openFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { finishScan } from './support/import-steps'
 import { unlock } from './support/lock-steps'
-import {
-  importKeyByCamera,
-  openFile,
-  openImport,
-  paste,
-} from './support/pairing-steps'
+import { importKeyByCamera, openImport, paste } from './support/pairing-steps'
 import { PAYEE, prepareDraft } from './support/send-steps'
 import { shoot } from './support/shoot'
 import { fund, openWallet, receiveAddress } from './support/wallet-steps'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('the seven published SeedQR pictures give their phrases', async ({
   page,

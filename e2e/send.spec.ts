@@ -1,4 +1,5 @@
 import { StandIn } from '../tools/signer/stand-in'
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { confirmPin } from './support/lock-steps'
 import {
@@ -31,7 +32,6 @@ import {
   transactions,
 } from './support/wallet-steps'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true })
 const paid = ({ ledger }) => ledger.balanceOf([PAYEE_SCRIPT])
 const pendingFees = ({ ledger }) =>

@@ -1,4 +1,5 @@
 import { startPractice } from '../tools/practice/server'
+import { button } from './support/controls'
 import { expect, test as base } from './support/fixtures'
 import { unlock } from './support/lock-steps'
 import { beginSetup, choose, createWallet } from './support/setup-steps'
@@ -14,7 +15,6 @@ const test = base.extend({
   },
 })
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true })
 
 async function tryAddress(page, address) {

@@ -1,9 +1,10 @@
 import { urFrames, cborBytes } from '../tools/signer/codes'
 import { StandIn } from '../tools/signer/stand-in'
 import { SpendingWallet } from '../tools/testing/spending-wallet'
+import { button, openFile, saveFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { finishScan } from './support/import-steps'
-import { openFile, pairByCamera, pairByFile } from './support/pairing-steps'
+import { pairByCamera, pairByFile } from './support/pairing-steps'
 import { PAYEE_SCRIPT, prepareDraft } from './support/send-steps'
 import { beginSetup, choose } from './support/setup-steps'
 import { shoot } from './support/shoot'
@@ -12,14 +13,11 @@ import {
   copyPsbt,
   importStandIn,
   readyToSend,
-  saveFile,
   scanHub,
   unsignedCode,
 } from './support/signer-steps'
 import { expectBalance, openTab, shownAddress } from './support/wallet-steps'
 import { hasZbar, NEEDS_ZBAR, readQr, watchQr } from './support/zbar'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 /** Pairs a funded signer, and ends on Sign Hub with a payment from two coins. */
 async function draftAfter(pair, { page, practice }, signer) {

@@ -1,4 +1,5 @@
 import { testAccount } from '../tools/testing/test-wallet'
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { finishScan } from './support/import-steps'
 import { unlock } from './support/lock-steps'
@@ -7,7 +8,6 @@ import { beginSetup, choose } from './support/setup-steps'
 import { shoot } from './support/shoot'
 import {
   address,
-  button,
   fillSheet,
   importWallet,
   openExport,

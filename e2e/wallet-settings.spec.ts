@@ -2,6 +2,7 @@ import { HDKey } from '@scure/bip32'
 import { p2pkh, TEST_NETWORK } from '@scure/btc-signer'
 import { mnemonicToEntropy, mnemonicToSeedSync, wordlists } from 'bip39'
 
+import { button } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { confirmPin } from './support/lock-steps'
 import { answerQuiz, createWallet, showPhrase } from './support/setup-steps'
@@ -9,7 +10,6 @@ import { shoot } from './support/shoot'
 import { expectBalance, openWallet } from './support/wallet-steps'
 import { hasZbar, NEEDS_ZBAR, readQr, readQrBytes } from './support/zbar'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const row = (page, name) => page.getByRole('button', { name })
 
 async function openSettings(page, options) {

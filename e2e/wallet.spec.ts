@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs'
-
+import { button, openFile, saveFile } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { importPhrase } from './support/import-steps'
 import {
@@ -22,8 +21,6 @@ import {
   transactions,
 } from './support/wallet-steps'
 import { hasZbar, readQr } from './support/zbar'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 test(
   'a payment to the shown address gets a badge, and a new address is offered',
@@ -154,10 +151,8 @@ test(
 
     await button(page, 'Manage').click()
     await button(page, 'Labels').click()
-    const download = page.waitForEvent('download')
-    await button(page, /^Save a label file/).click()
-    expect((await download).suggestedFilename()).toBe('savings-labels.jsonl')
-    const buffer = readFileSync(await (await download).path())
+    const file = await saveFile(page, /^Save a label file/)
+    expect(file.name).toBe('savings-labels.jsonl')
     await button(page, 'Back').click()
     await button(page, 'Delete wallet').click()
     const question = page.getByRole('dialog')
@@ -172,11 +167,7 @@ test(
     ])
     await button(page, 'Manage').click()
     await button(page, 'Labels').click()
-    const chooser = page.waitForEvent('filechooser')
-    await button(page, /^Import a label file/).click()
-    await (
-      await chooser
-    ).setFiles({ name: 'labels.jsonl', mimeType: 'text/plain', buffer })
+    await openFile(page, /^Import a label file/, file.content)
     await expect(
       page.getByText('3 applied, 0 kept for later, 0 skipped'),
     ).toBeVisible()

@@ -1,7 +1,6 @@
+import { button } from './controls'
 import { confirmPin } from './lock-steps'
 import { openTab } from './wallet-steps'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 export async function addAuthenticator(page, hasPrf = true) {
   const devTools = await page.context().newCDPSession(page)

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
+import { button } from './controls'
 
 /** From the Import page to the step before the scan. */
 export async function enterPhrase(page, phrase, passphrase = '') {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 
+import { openFile } from './controls'
 import { beginSetup } from './setup-steps'
 
 // The pairing and importing steps start on the Import page, and end on Scan Progress.
@@ -16,23 +17,6 @@ export async function chooseSigner(page: Page, name: string) {
   await press(page, /^Hardware signer/)
   await press(page, new RegExp(`^${name}`))
   await expect(page.getByRole('heading', { name })).toBeVisible()
-}
-
-/** Answers the file picker that a button opens. */
-export async function openFile(
-  page: Page,
-  button: string,
-  content: string | Uint8Array,
-) {
-  const chooser = page.waitForEvent('filechooser')
-  await press(page, button)
-  await (
-    await chooser
-  ).setFiles({
-    name: 'file',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  })
 }
 
 /** Puts a text on the clipboard and presses Paste. */

@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test'
 
+import { button } from './controls'
 import { confirmPin } from './lock-steps'
 
 /** A regtest address that belongs to no test wallet, and its script. */
 export const PAYEE = 'bcrt1qw508d6qejxtdg4y5r3zarvary0c5xw7kygt080'
 export const PAYEE_SCRIPT = '0014751e76e8199196d454941c45d1b3a323f1433bd6'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 export const amountField = page =>
   page.getByRole('textbox', { name: /^Amount in/ })

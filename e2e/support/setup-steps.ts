@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test'
 
+import { button } from './controls'
 import { setPin } from './lock-steps'
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 
 /** Presses a button of Onboarding or Add wallet, and sets the PIN if that is due. */
 export async function beginSetup(page, name, pin) {

@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs'
-
 import { expect } from '@playwright/test'
 
+import { button } from './controls'
 import { finishScan } from './import-steps'
 import { importKey } from './pairing-steps'
 import { beginSetup } from './setup-steps'
 import { watchQr } from './zbar'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 export const unsignedCode = page =>
   page.getByRole('img', { name: 'Unsigned transaction' })
@@ -36,17 +33,6 @@ export async function pasteReply(page, reply: Uint8Array) {
   const text = Buffer.from(reply).toString('base64')
   await page.evaluate(value => navigator.clipboard.writeText(value), text)
   await button(page, 'Paste reply').click()
-}
-
-export async function saveFile(page, name = 'Save file') {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, name).click(),
-  ])
-  return {
-    name: download.suggestedFilename(),
-    content: readFileSync(await download.path()),
-  }
 }
 
 /** The stand-in reads Sign Hub's code off the screen, through zbar. */

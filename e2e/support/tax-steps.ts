@@ -1,18 +1,15 @@
-import { readFileSync } from 'node:fs'
-
 import { expect } from '@playwright/test'
 import Papa from 'papaparse'
 
 import { deriveAddress } from '../../src/lib/bitcoin/derive'
 import { STRANGER_SCRIPT } from '../../tools/practice/ledger'
 import { TEST_PHRASE, testAccount } from '../../tools/testing/test-wallet'
+import { button, openFile, saveFile } from './controls'
 import { importPhrase } from './import-steps'
 import { beginSetup, choose } from './setup-steps'
 import { shoot } from './shoot'
 import { goHome, openTab } from './wallet-steps'
 
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true })
 export const preview = page => page.getByRole('region', { name: 'Preview' })
 
 export const address = (branch, index, type = 'p2wpkh') =>
@@ -45,22 +42,15 @@ export async function openExport(page) {
 }
 
 export async function saveCsv(page) {
-  const started = page.waitForEvent('download')
-  await button(page, 'Save CSV').click()
-  const text = readFileSync(await (await started).path(), 'utf8')
+  const text = String((await saveFile(page, 'Save CSV')).content)
   return {
     text,
     rows: Papa.parse(text, { header: true, skipEmptyLines: true }).data,
   }
 }
 
-export async function pickPriceFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, 'Import a price file').click()
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) })
-}
+export const pickPriceFile = (page, name, text) =>
+  openFile(page, 'Import a price file', text, name)
 
 export async function fillSheet(page, title, fields) {
   const sheet = page.getByRole('dialog', { name: title })

@@ -51,7 +51,7 @@ function scopesOf(wallets: Wallet[]) {
 }
 
 const firstPeriod = (): Period => ({
-  kind: 'this-year',
+  kind: 'all-time',
   from: formatDay(firstDayOfYear(yearOf(today()) - 1)),
   to: formatDay(today()),
 })

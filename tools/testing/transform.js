@@ -1,13 +1,20 @@
 const { createHash } = require('node:crypto')
+const { readFileSync } = require('node:fs')
+const { extname } = require('node:path')
+
 const { transformSync } = require('esbuild')
 
-/** Jest transformer for plain TypeScript: esbuild is far quicker than Babel. */
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' }
+const SELF = readFileSync(__filename)
+
+/** Jest transformer for code that needs no Babel plugin: esbuild is far quicker. */
 module.exports = {
   getCacheKey: (source, file) =>
-    createHash('sha256').update(file).update(source).digest('hex'),
+    createHash('sha256').update(SELF).update(file).update(source).digest('hex'),
   process: (source, file) =>
     transformSync(source, {
-      loader: file.endsWith('.ts') ? 'ts' : 'js',
+      loader: LOADERS[extname(file)] ?? 'jsx',
+      jsx: 'automatic',
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },

@@ -2,11 +2,12 @@ import { useEffect, useRef } from 'react'
 import { Pressable, type TextInput, View } from 'react-native'
 import { CodeField } from 'react-native-confirmation-code-field'
 
+import { PIN_LENGTH } from '@src/lib/vault/pin-rules'
+
 import { Icon, type IconName } from './icon'
 import { useTopSheet } from './sheet-stack'
 import { Text } from './text'
 
-const PIN_LENGTH = 6
 const DIGIT_ROWS = ['123', '456', '789']
 
 interface PinPadProps {

@@ -41,17 +41,12 @@ export function localiseNumber(plain: string, locale: string): string {
   return fraction === undefined ? grouped : `${grouped}${decimal}${fraction}`
 }
 
-/** The number alone. BTC keeps all eight decimals, so that it is never misread as thousands. */
-export const formatSatsNumber = (
+/** `0.00250000 BTC` or `250,000 sats`. All eight decimals stay, so that BTC is never misread as thousands. */
+export function formatSats(
   sats: number,
   unit: BitcoinUnit,
   locale: string,
-): string =>
-  localiseNumber(unit === 'btc' ? formatBtc(sats) : String(sats), locale)
-
-/** `0.00250000 BTC` or `250,000 sats`. */
-export const formatSats = (
-  sats: number,
-  unit: BitcoinUnit,
-  locale: string,
-): string => `${formatSatsNumber(sats, unit, locale)} ${UNIT_LABELS[unit]}`
+): string {
+  const plain = unit === 'btc' ? formatBtc(sats) : String(sats)
+  return `${localiseNumber(plain, locale)} ${UNIT_LABELS[unit]}`
+}

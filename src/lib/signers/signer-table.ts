@@ -251,8 +251,7 @@ export const SIGNERS: Record<SignerId, Signer> = {
 }
 
 /** The transports of `pairing` or `signing`, the best first. */
-export const transportsOf = (steps: StepsByTransport): Transport[] =>
-  Object.keys(steps) as Transport[]
-
 export const usableTransports = (steps: StepsByTransport, hasNfc: boolean) =>
-  transportsOf(steps).filter(transport => hasNfc || transport !== 'nfc')
+  (Object.keys(steps) as Transport[]).filter(
+    transport => hasNfc || transport !== 'nfc',
+  )

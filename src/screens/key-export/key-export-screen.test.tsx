@@ -1,3 +1,5 @@
+import '../../../tools/testing/screen'
+
 import {
   fireEvent,
   render,
@@ -11,15 +13,6 @@ import { testAccount } from '../../../tools/testing/test-wallet'
 import { KeyExportScreen } from './key-export-screen'
 
 jest.mock('@src/platform/files', () => ({}))
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}))
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-)
 
 test('a wallet whose keys are missing exports, but shows and prints no address', async () => {
   const account = testAccount()

@@ -1,23 +1,11 @@
+import '../../../../tools/testing/screen'
+
 import { readdirSync } from 'node:fs'
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { KitProvider } from '../kit-provider'
 import { Sheets } from './layout.stories'
-
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}))
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-)
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
 
 const stories = readdirSync(__dirname)
   .filter(file => file.endsWith('.stories.tsx'))
