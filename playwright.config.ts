@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 export default defineConfig({
@@ -7,7 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 6),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

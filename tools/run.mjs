@@ -3,7 +3,7 @@
 // fresh clone it runs before anything is installed.
 import { buildWeb, exportPhoneBundles } from './tasks/build.mjs'
 import { installDependencies, prepareSource } from './tasks/prepare.mjs'
-import { run } from './tasks/shell.mjs'
+import { run, runScripts } from './tasks/shell.mjs'
 import { installTestPrograms } from './tasks/test-programs.mjs'
 
 function buildForPhone(command, args) {
@@ -26,13 +26,11 @@ const TASKS = {
     buildWeb()
     run('playwright', ['test', ...args])
   },
-  test() {
+  async test() {
     installTestPrograms()
     prepareSource()
-    run('npm', ['run', '-s', 'format:check'])
-    run('npm', ['run', '-s', 'lint'])
-    TASKS.types()
-    run('jest')
+    await runScripts('format:check', 'lint', 'types')
+    run('jest', ['--maxWorkers=100%'])
     TASKS.e2e([])
   },
   screens(args) {
@@ -64,4 +62,4 @@ if (!Object.hasOwn(TASKS, name)) {
   process.exit(2)
 }
 installDependencies()
-TASKS[name](args)
+await TASKS[name](args)

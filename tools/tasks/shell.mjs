@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process'
+import { spawn, spawnSync } from 'node:child_process'
+import { once } from 'node:events'
 import { delimiter, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
@@ -6,18 +7,28 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 
 const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter)
 
+const options = env => ({
+  cwd: ROOT,
+  stdio: 'inherit',
+  shell: process.platform === 'win32',
+  env: { ...process.env, PATH, EXPO_NO_TELEMETRY: '1', ...env },
+})
+
 /** Runs a program in the project's folder, and tells whether it succeeded. */
-export function attempt(program, args = [], env = {}) {
-  const { status } = spawnSync(program, args, {
-    cwd: ROOT,
-    stdio: 'inherit',
-    shell: process.platform === 'win32',
-    env: { ...process.env, PATH, EXPO_NO_TELEMETRY: '1', ...env },
-  })
-  return status === 0
-}
+export const attempt = (program, args = [], env = {}) =>
+  spawnSync(program, args, options(env)).status === 0
 
 /** Runs a program, and ends this one if it fails. */
 export function run(program, args, env) {
   if (!attempt(program, args, env)) process.exit(1)
+}
+
+/** Runs npm scripts side by side, and ends this program if any of them fails. */
+export async function runScripts(...names) {
+  const exits = await Promise.all(
+    names.map(name =>
+      once(spawn('npm', ['run', '-s', name], options()), 'exit'),
+    ),
+  )
+  if (exits.some(([status]) => status !== 0)) process.exit(1)
 }
