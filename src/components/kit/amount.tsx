@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { formatSats } from '@src/lib/money/format'
@@ -16,7 +17,12 @@ interface AmountProps extends Omit<TextProps, 'children'> {
   unit?: KitSettings['unit']
 }
 
-export function Amount({ sats, signed, unit, ...props }: AmountProps) {
+export const Amount = memo(function Amount({
+  sats,
+  signed,
+  unit,
+  ...props
+}: AmountProps) {
   const kit = useKit()
   const { width } = useWindowDimensions()
   const sign = signed && sats > 0 ? '+' : ''
@@ -42,4 +48,4 @@ export function Amount({ sats, signed, unit, ...props }: AmountProps) {
       {text}
     </Text>
   )
-}
+})

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from './icon-button'
@@ -13,7 +13,12 @@ export interface HeaderBarProps {
   progress?: { step: number; of: number }
 }
 
-export function HeaderBar({ title, onBack, right, progress }: HeaderBarProps) {
+export const HeaderBar = memo(function HeaderBar({
+  title,
+  onBack,
+  right,
+  progress,
+}: HeaderBarProps) {
   const isTab = !onBack && !progress
   return (
     <View className="min-h-[56px] flex-row items-center px-1.5">
@@ -45,7 +50,7 @@ export function HeaderBar({ title, onBack, right, progress }: HeaderBarProps) {
       <View className="min-w-[44px] flex-row justify-end">{right}</View>
     </View>
   )
-}
+})
 
 function Dots({ step, of }: { step: number; of: number }) {
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Icon, type IconName } from './icon'
@@ -9,7 +10,11 @@ interface IconDiscProps {
   size?: number
 }
 
-export function IconDisc({ icon, tone = 'muted', size = 40 }: IconDiscProps) {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  tone = 'muted',
+  size = 40,
+}: IconDiscProps) {
   return (
     <View
       className={`items-center justify-center rounded-full ${TINTS[tone]}`}
@@ -22,4 +27,4 @@ export function IconDisc({ icon, tone = 'muted', size = 40 }: IconDiscProps) {
       />
     </View>
   )
-}
+})

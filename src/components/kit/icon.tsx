@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather'
+import { memo } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
@@ -35,7 +36,11 @@ interface IconProps {
 }
 
 /** Decoration: the control or text beside it carries the spoken label. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'ink',
+}: IconProps) {
   const colors = useColors()
   const color = tone === 'white' ? tone : colors[tone]
   return (
@@ -56,4 +61,4 @@ export function Icon({ name, size = 20, tone = 'ink' }: IconProps) {
       )}
     </View>
   )
-}
+})

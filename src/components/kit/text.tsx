@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText, type TextProps as NativeProps } from 'react-native'
 
 const VARIANTS = {
@@ -38,7 +39,8 @@ export interface TextProps extends NativeProps {
   tabular?: boolean
 }
 
-export function Text({
+// Most texts are the same from one draw of a screen to the next.
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   weight = VARIANTS[variant].weight,
@@ -57,4 +59,4 @@ export function Text({
       {...props}
     />
   )
-}
+})

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 
 import { Amount } from '@src/components/kit/amount'
@@ -22,7 +22,10 @@ interface AvailableProps {
 }
 
 /** What can be spent, and why that is less than the balance. */
-export function Available({ funds, chosen }: AvailableProps) {
+export const Available = memo(function Available({
+  funds,
+  chosen,
+}: AvailableProps) {
   const { unit, locale } = useKit()
   const sats = useMemo(() => {
     const picked = new Set(chosen)
@@ -47,4 +50,4 @@ export function Available({ funds, chosen }: AvailableProps) {
         ))}
     </View>
   )
-}
+})

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import { Amount } from '@src/components/kit/amount'
@@ -32,7 +32,7 @@ interface CoinsRowProps {
 }
 
 /** Which coins are spent, and the sheet that picks them by hand. */
-export function CoinsRow(props: CoinsRowProps) {
+export const CoinsRow = memo(function CoinsRow(props: CoinsRowProps) {
   const [isOpen, setIsOpen] = useState(false)
   const close = () => setIsOpen(false)
   const { length } = props.chosen
@@ -49,7 +49,7 @@ export function CoinsRow(props: CoinsRowProps) {
       </Sheet>
     </>
   )
-}
+})
 
 function CoinPicker({
   funds: { view, held },

@@ -2,6 +2,8 @@ import {
   type Dispatch,
   type SetStateAction,
   startTransition,
+  useCallback,
+  useMemo,
   useState,
 } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -44,26 +46,15 @@ export function ListControls<Filter extends string>({
   query,
   onChange,
 }: ListControlsProps<Filter>) {
-  // The field answers a keystroke at once; the list follows when there is time.
-  const [search, setSearch] = useState(query.search)
-  const change = (part: Partial<ListQuery<Filter>>) =>
-    onChange(before => ({ ...before, ...part }))
   const [sorting, setSorting] = useState(false)
-  return (
-    <View className="gap-1 pt-3">
-      <View className="flex-row items-center gap-1 pl-4 pr-2">
-        <View className="flex-1">
-          <SearchField
-            label={searchLabel}
-            value={search}
-            onChangeText={text => {
-              setSearch(text)
-              startTransition(() => change({ search: text }))
-            }}
-          />
-        </View>
-        <IconButton icon="sort" label="Sort" onPress={() => setSorting(true)} />
-      </View>
+  const change = useCallback(
+    (part: Partial<ListQuery<Filter>>) =>
+      onChange(before => ({ ...before, ...part })),
+    [onChange],
+  )
+  // The same element from one search to the next, so that it is not drawn again.
+  const chips = useMemo(
+    () => (
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -77,6 +68,22 @@ export function ListControls<Filter extends string>({
           onChange={filter => change({ filter })}
         />
       </ScrollView>
+    ),
+    [filters, query.filter, change],
+  )
+  return (
+    <View className="gap-1 pt-3">
+      <View className="flex-row items-center gap-1 pl-4 pr-2">
+        <View className="flex-1">
+          <Search
+            label={searchLabel}
+            initial={query.search}
+            onSearch={search => change({ search })}
+          />
+        </View>
+        <IconButton icon="sort" label="Sort" onPress={() => setSorting(true)} />
+      </View>
+      {chips}
       <ChoiceSheet
         visible={sorting}
         title="Sort"
@@ -86,5 +93,26 @@ export function ListControls<Filter extends string>({
         onClose={() => setSorting(false)}
       />
     </View>
+  )
+}
+
+interface SearchProps {
+  label: string
+  initial: string
+  onSearch: (text: string) => void
+}
+
+/** The field answers a keystroke at once; the list follows when there is time. */
+function Search({ label, initial, onSearch }: SearchProps) {
+  const [text, setText] = useState(initial)
+  return (
+    <SearchField
+      label={label}
+      value={text}
+      onChangeText={typed => {
+        setText(typed)
+        startTransition(() => onSearch(typed))
+      }}
+    />
   )
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactNode, useMemo, useState } from 'react'
+import { type ReactNode, useCallback, useMemo, useState } from 'react'
 
 import { Button } from '@src/components/kit/button'
 import { EmptyState } from '@src/components/kit/empty-state'
@@ -10,7 +10,7 @@ import {
   type HistoryFilter,
   sortHistory,
 } from '@src/lib/wallet/history-query'
-import type { WalletView } from '@src/lib/wallet/view'
+import type { WalletTx, WalletView } from '@src/lib/wallet/view'
 
 import { ListControls, type ListQuery, WHOLE_LIST } from './list-controls'
 import { LIST_PROPS } from './list-props'
@@ -51,20 +51,24 @@ export function TransactionsTab({
     [sorted, search, filter, view, labels, network],
   )
   const hasHistory = view.history.length > 0
+  // FlashList draws every cell again when this function changes.
+  const renderRow = useCallback(
+    ({ item }: { item: WalletTx }) => (
+      <TransactionRow
+        tx={item}
+        label={txLabel(labels, view, item)}
+        onOpen={onOpen}
+      />
+    ),
+    [labels, view, onOpen],
+  )
 
   return (
     <FlashList
       data={shown}
       {...LIST_PROPS}
-      extraData={labels}
       keyExtractor={tx => tx.txid}
-      renderItem={({ item }) => (
-        <TransactionRow
-          tx={item}
-          label={txLabel(labels, view, item)}
-          onOpen={onOpen}
-        />
-      )}
+      renderItem={renderRow}
       refreshing={false}
       onRefresh={onRefresh}
       ListHeaderComponent={

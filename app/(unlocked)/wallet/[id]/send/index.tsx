@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { LeaveGuard } from '@src/components/leave-guard'
+import { WhileInSight } from '@src/components/while-in-sight'
 import { useGoBack } from '@src/hooks/use-go-back'
 import { useSendFlow } from '@src/hooks/use-send-flow'
 import { useRouteWallet } from '@src/hooks/use-wallets'
@@ -38,20 +39,22 @@ export default function RecipientRoute() {
 
   return (
     <>
-      <RecipientStep
-        to={flow.to}
-        network={wallet.account.network}
-        warnings={flow.addressWarnings}
-        keysMissing={useKeysMissing(wallet)}
-        isReady={flow.funds !== undefined}
-        onScan={() => router.push(`/wallet/${wallet.id}/send/scan`)}
-        onContinue={() => {
-          const found = flow.findEarlierTry()
-          if (found) setEarlier(found)
-          else proceed(null)
-        }}
-        onBack={useGoBack(`/wallet/${wallet.id}`)}
-      />
+      <WhileInSight>
+        <RecipientStep
+          to={flow.to}
+          network={wallet.account.network}
+          warnings={flow.addressWarnings}
+          keysMissing={useKeysMissing(wallet)}
+          isReady={flow.funds !== undefined}
+          onScan={() => router.push(`/wallet/${wallet.id}/send/scan`)}
+          onContinue={() => {
+            const found = flow.findEarlierTry()
+            if (found) setEarlier(found)
+            else proceed(null)
+          }}
+          onBack={useGoBack(`/wallet/${wallet.id}`)}
+        />
+      </WhileInSight>
       <EarlierTrySheet
         earlier={earlier}
         onChoose={proceed}
