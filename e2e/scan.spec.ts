@@ -71,6 +71,7 @@ test('a wallet’s scanner leads to Send, to Labels, and to a draft after a rest
     page.getByRole('textbox', { name: 'Note (optional)' }),
   ).toHaveValue('Rent')
   await page.goBack()
+  await button(page, 'Discard').click()
 
   camera.show([])
   await button(page, 'Scan').click()

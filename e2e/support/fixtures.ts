@@ -23,8 +23,11 @@ export const test = base.extend({
   launchOptions: [
     ({ camera }, use) =>
       use({
+        // If Playwright brings the browser: its headless shell has no camera.
+        channel: 'chromium',
         executablePath: process.env.CHROMIUM ?? findProgram('chromium'),
         args: [
+          '--disable-gpu',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${camera.file}`,
           // Nothing but this machine can be reached, whatever a test does.

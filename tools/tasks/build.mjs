@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { prepareSource } from './prepare.mjs'
 import { run } from './shell.mjs'
 import { whenChanged } from './stamp.mjs'
@@ -17,8 +19,11 @@ const APP_SOURCES = [
   'patches',
 ]
 
+// Left to itself, Metro uses only one of two cores.
+const WORKERS = ['--max-workers', String(Math.min(availableParallelism(), 8))]
+
 const expoExport = (args, env) =>
-  run('expo', ['export', ...args], { EXPO_OFFLINE: '1', ...env })
+  run('expo', ['export', ...WORKERS, ...args], { EXPO_OFFLINE: '1', ...env })
 
 /** The demo: the development variant, without its stories. */
 export function buildWeb() {

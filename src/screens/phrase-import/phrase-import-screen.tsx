@@ -52,7 +52,12 @@ export function PhraseImportScreen({
 }: PhraseImportScreenProps) {
   const [showsProblem, setShowsProblem] = useState(false)
 
-  const continuing = useAction(onContinue)
+  // Once the scan holds the words, leaving loses nothing.
+  const [handedOver, setHandedOver] = useState<Secret>()
+  const continuing = useAction(async (secret: Secret) => {
+    await onContinue(secret)
+    setHandedOver(secret)
+  })
   const form = useForm({
     defaultValues: {
       text: scanned ?? '',
@@ -68,6 +73,8 @@ export function PhraseImportScreen({
   const { phrase, problem } = check(text)
   const fingerprint = useFingerprint(phrase, passphrase)
   const count = wordsOf(text).length
+  const isKept =
+    handedOver?.phrase === phrase && handedOver.passphrase === passphrase
   const suggestions = scanned ? [] : suggestWords(text)
 
   function setText(value: string) {
@@ -186,7 +193,7 @@ export function PhraseImportScreen({
         />
       )}
       <LeaveGuard
-        isActive={count > 0 && !scanned}
+        isActive={count > 0 && !scanned && !isKept}
         title="Discard these words?"
       />
     </Page>

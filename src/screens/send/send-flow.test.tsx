@@ -107,5 +107,6 @@ test('without a current price, a typed one converts the amount', async () => {
   await press('Review')
   await waitFor(() => expect(flow.reviewed).toBeTruthy(), PATIENCE)
   await type('Price of 1 BTC', '40,000')
+  await waitFor(() => expect(flow.amount.sats).toBe(125_000), PATIENCE)
   expect(amountOf(flow.reviewed.proposal.spend)).toBe(62_500)
 })
