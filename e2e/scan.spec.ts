@@ -70,8 +70,9 @@ test('a wallet’s scanner leads to Send, to Labels, and to a draft after a rest
   await expect(
     page.getByRole('textbox', { name: 'Note (optional)' }),
   ).toHaveValue('Rent')
-  await page.goBack()
+  await button(page, 'Back').click()
   await button(page, 'Discard').click()
+  await expect(page.getByRole('tab', { name: 'Coins' })).toBeVisible()
 
   camera.show([])
   await button(page, 'Scan').click()

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { test as base, expect } from '@playwright/test'
 
 import { startDemo } from '../../tools/demo/server'
-import { findProgram } from '../../tools/find-program'
+import { findChromium } from '../../tools/find-program'
 import { Camera } from './camera'
 
 export { expect }
@@ -23,11 +23,10 @@ export const test = base.extend({
   launchOptions: [
     ({ camera }, use) =>
       use({
-        // If Playwright brings the browser: its headless shell has no camera.
-        channel: 'chromium',
-        executablePath: process.env.CHROMIUM ?? findProgram('chromium'),
+        executablePath: findChromium(),
         args: [
           '--disable-gpu',
+          '--use-fake-ui-for-media-stream',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${camera.file}`,
           // Nothing but this machine can be reached, whatever a test does.

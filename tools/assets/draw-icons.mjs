@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 
 import { chromium } from '@playwright/test'
 
-import { findProgram } from '../find-program.js'
+import { findChromium } from '../find-program.js'
 
 const mark = readFileSync('src/assets/mark.svg', 'utf8')
 const squared = mark.replace(/ rx="\d+"/, '')
@@ -20,7 +20,7 @@ const ICONS = [
 ]
 
 const browser = await chromium.launch({
-  executablePath: findProgram('chromium'),
+  executablePath: findChromium(),
 })
 const page = await browser.newPage()
 for (const { name, size, svg } of ICONS) {

@@ -1,9 +1,9 @@
-import { findProgram } from '../find-program.js'
+import { findChromium, findProgram } from '../find-program.js'
 import { attempt, run } from './shell.mjs'
 
 /** Programs that the tests use, with their Debian packages. */
 const PROGRAMS = {
-  chromium: 'chromium',
+  'chromium-headless-shell': 'chromium-headless-shell',
   electrum: 'electrum',
   python3: 'python3',
   zbarimg: 'zbar-tools',
@@ -21,11 +21,9 @@ export function installTestPrograms() {
       DEBIAN_FRONTEND: 'noninteractive',
     })
   }
+  if (!findChromium()) run('playwright', ['install', 'chromium'])
   for (const name of missingPrograms()) {
-    if (name !== 'chromium') {
-      console.log(`${name} is not installed: the tests that need it will skip.`)
-    } else if (!process.env.CHROMIUM) {
-      run('playwright', ['install', 'chromium'])
-    }
+    if (name.startsWith('chromium')) continue
+    console.log(`${name} is not installed: the tests that need it will skip.`)
   }
 }
